@@ -1,0 +1,5 @@
+import type { FreightRateTable } from '@/domain/minimum-freight';
+
+import tables from '../../assets/data/antt-table-a.json';
+
+export const FREIGHT_TABLES: readonly FreightRateTable[] = tables;

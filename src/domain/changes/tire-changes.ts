@@ -1,0 +1,66 @@
+import { putById, removeById } from '../collections';
+import type { Tire, TireBook } from '../records';
+import { foldText } from '../text';
+import { applyAction, withoutLastAction, type TireAction, type TireRefusal } from '../tires/actions';
+import { historyOf, replay } from '../tires/history';
+import { tireAt } from '../tires/positions';
+import type { Change, Refusal } from './change';
+
+export type TireInput = Omit<Tire, 'status' | 'retreadCount' | 'totalKm'>;
+
+/** Every tire change ends here, so none can leave two tires in one position. */
+function changeBetween(before: TireBook, after: TireBook | TireRefusal): Change | TireRefusal {
+  if ('refused' in after) return after;
+  const unchanged = new Set<unknown>([...before.tires, ...before.tireEvents]);
+  const tires = after.tires.filter((tire) => !unchanged.has(tire));
+  for (const tire of tires) {
+    const rival = tireAt(removeById(after.tires, [tire]), tire.vehicleId, tire.position);
+    if (rival) return { refused: 'positionTaken', tire: rival };
+  }
+  return {
+    remove: { tireEvents: removeById(before.tireEvents, after.tireEvents) },
+    put: { tires, tireEvents: after.tireEvents.filter((event) => !unchanged.has(event)) },
+  };
+}
+
+/** Adds a tire, mounted if it has a position, or edits the details of one. */
+export function saveTire(
+  book: TireBook,
+  input: TireInput,
+  newId: () => string,
+): Change | TireRefusal | Refusal<'fireNumberTaken'> {
+  const others = removeById(book.tires, [input]);
+  const fireNumber = foldText(input.fireNumber);
+  if (others.some((other) => foldText(other.fireNumber) === fireNumber))
+    return { refused: 'fireNumberTaken' };
+
+  const tire = replay({ ...input, status: 'stock', retreadCount: 0, totalKm: 0 }, historyOf(book, input.id));
+  const saved = { ...book, tires: putById(book.tires, [tire]) };
+  const isNew = others.length === book.tires.length;
+  if (!isNew || !input.position) return changeBetween(book, saved);
+
+  const { vehicleId, position, installOdometer: odometer, purchaseDate: date } = input;
+  return changeBetween(
+    book,
+    applyAction(saved, tire.id, { type: 'install', date, vehicleId, position, odometer }, newId),
+  );
+}
+
+export function actOnTire(book: TireBook, tireId: string, action: TireAction, newId: () => string) {
+  return changeBetween(book, applyAction(book, tireId, action, newId));
+}
+
+export function correctLastAction(book: TireBook, tireId: string, action: TireAction, newId: () => string) {
+  const earlier = withoutLastAction(book, tireId);
+  return changeBetween(book, 'refused' in earlier ? earlier : applyAction(earlier, tireId, action, newId));
+}
+
+/** Discarding is final: it can be corrected, but not taken back. */
+export function undoLastAction(book: TireBook, tireId: string): Change | TireRefusal {
+  if (historyOf(book, tireId).at(-1)?.type === 'discard') return { refused: 'tireDiscarded' };
+  return changeBetween(book, withoutLastAction(book, tireId));
+}
+
+export function deleteTire(book: TireBook, tire: Tire): Change {
+  return { remove: { tires: [tire], tireEvents: historyOf(book, tire.id) } };
+}
