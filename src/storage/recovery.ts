@@ -1,0 +1,56 @@
+import { unlessDamaged } from './errors';
+import type { JsonFiles } from './json-files';
+import { emptyManifest, recordsFolder, SETS_FOLDER, STATES_FOLDER, type Manifest } from './layout';
+import { planSalvage, type Salvage } from './salvage';
+import { Snapshot } from './snapshot';
+import { filesOf, SET_ASIDE_SUFFIX } from './sweep';
+
+export type RecoveryPlan =
+  /** Everything reads after all: the failure was a passing one. */
+  | { kind: 'intact'; manifest: Manifest }
+  /** The last good copy: the newest earlier state of which every file reads. */
+  | { kind: 'earlier'; manifest: Manifest }
+  /** No state is whole, so one is rebuilt from the pages that still read. */
+  | ({ kind: 'salvage'; manifest: Manifest } & Salvage);
+
+export async function planRecovery(files: JsonFiles): Promise<RecoveryPlan> {
+  files.forgetAll();
+  const verdicts = new Map<string, boolean>();
+  const reads = async (state: Snapshot, file: string) => {
+    const verdict = verdicts.get(file) ?? Boolean(await unlessDamaged(state.read(file)));
+    verdicts.set(file, verdict);
+    return verdict;
+  };
+  const isWhole = async (state: Snapshot) => {
+    const named = await unlessDamaged(filesOf(state));
+    for (const file of named?.needed ?? []) if (!(await reads(state, file))) return false;
+    return named !== undefined;
+  };
+
+  const states = await files.list(STATES_FOLDER);
+  let newest: Manifest | undefined;
+  for (const state of states) {
+    const manifest = await unlessDamaged(files.readManifest(state.name));
+    newest ??= manifest;
+    // What a restore replaced is no earlier copy of the restored records.
+    if (manifest && manifest.set === newest?.set && (await isWhole(new Snapshot(files, manifest)))) {
+      return { kind: state === states[0] ? 'intact' : 'earlier', manifest };
+    }
+  }
+
+  const manifest = newest ?? emptyManifest(Math.max(0, ...(await files.area.list(SETS_FOLDER)).map(Number)));
+  const broken = new Snapshot(files, manifest);
+  const lastCommitted = states[0]?.serial ?? Infinity;
+  const stored = (await files.list(recordsFolder(manifest.set))).filter(
+    ({ serial }) => serial <= lastCommitted,
+  );
+  return { kind: 'salvage', manifest, ...(await planSalvage(broken, stored, (file) => reads(broken, file))) };
+}
+
+/** Renames the unreadable files of a folder, which keeps them from being swept. */
+export async function setAsideUnreadable(files: JsonFiles, folder: string): Promise<void> {
+  for (const { name } of await files.list(folder)) {
+    if (await unlessDamaged(files.read(folder, name))) continue;
+    await files.area.rename(`${folder}/${name}`, name + SET_ASIDE_SUFFIX);
+  }
+}
