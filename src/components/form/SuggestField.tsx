@@ -1,0 +1,66 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { themedStyles } from '@/theme/theme';
+import { RADIUS, SPACE } from '@/theme/tokens';
+
+import { Columns, Stack } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { TextField, type TextFieldProps } from './TextField';
+
+export interface Suggestion {
+  label: string;
+  pick: () => void;
+}
+
+interface SuggestFieldProps extends TextFieldProps {
+  suggest: (typed: string) => Suggestion[];
+  /** A narrow input on the same line. */
+  beside?: ReactNode;
+}
+
+/** Free text with suggestions under it. They outlast the focus, or a tap on one could miss. */
+export function SuggestField({ suggest, beside, onEdit, ...input }: SuggestFieldProps) {
+  const styles = useStyles();
+  const [suggestions, setSuggestions] = useState<Suggestion[]>([]);
+  return (
+    <Stack gap="tiny">
+      <Columns shares={[2.7, 1]}>
+        <TextField
+          {...input}
+          autoCapitalize="words"
+          onEdit={(typed) => {
+            setSuggestions(suggest(typed));
+            onEdit?.(typed);
+          }}
+        />
+        {beside}
+      </Columns>
+      {suggestions.length > 0 && (
+        <View style={styles.list}>
+          {suggestions.map(({ label, pick }) => (
+            <Touchable
+              key={label}
+              testID={`suggestion.${input.field.name}`}
+              style={styles.suggestion}
+              onPress={() => {
+                pick();
+                setSuggestions([]);
+              }}
+            >
+              <Text variant="strong" tone="link">
+                {label}
+              </Text>
+            </Touchable>
+          ))}
+        </View>
+      )}
+    </Stack>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  list: { borderRadius: RADIUS.control, backgroundColor: colors.inset },
+  suggestion: { paddingHorizontal: SPACE.medium },
+}));

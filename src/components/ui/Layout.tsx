@@ -1,0 +1,53 @@
+import { Children, isValidElement, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { useColors } from '@/theme/theme';
+import { SPACE } from '@/theme/tokens';
+import { useLayout } from '@/theme/use-layout';
+
+interface BoxProps extends ViewProps {
+  gap?: keyof typeof SPACE;
+  /** Takes the room that its neighbours leave. */
+  grow?: boolean;
+}
+
+export function Stack({ gap = 'medium', grow, style, ...rest }: BoxProps) {
+  return <View {...rest} style={[{ gap: SPACE[gap] }, grow && styles.grow, style]} />;
+}
+
+export function Inline({ gap = 'small', style, ...rest }: BoxProps) {
+  return <Stack {...rest} gap={gap} style={[styles.inline, style]} />;
+}
+
+/** Pushes its children to the two ends, and wraps when they do not fit. */
+export function Spread({ style, ...rest }: ViewProps) {
+  return <View {...rest} style={[styles.inline, styles.spread, style]} />;
+}
+
+/** Columns in the given shares, or equal ones. With large text they stack. */
+export function Columns({ children, shares = [] }: { children: ReactNode; shares?: number[] }) {
+  const { stacked } = useLayout();
+  return (
+    <Stack style={!stacked && styles.columns}>
+      {Children.toArray(children).map((child, index) => (
+        <View
+          key={isValidElement(child) ? child.key : index}
+          style={!stacked && [styles.grow, { flex: shares[index] ?? 1 }]}
+        >
+          {child}
+        </View>
+      ))}
+    </Stack>
+  );
+}
+
+export function Divider() {
+  return <View style={{ height: 1, backgroundColor: useColors().border }} />;
+}
+
+const styles = StyleSheet.create({
+  grow: { flex: 1, minWidth: 0 },
+  inline: { flexDirection: 'row', alignItems: 'center' },
+  spread: { flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACE.small, rowGap: SPACE.tiny },
+  columns: { flexDirection: 'row' },
+});

@@ -1,0 +1,42 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { useLayoutEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useColorScheme } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { createFormat } from '@/i18n/format';
+import { LocaleContext } from '@/i18n/locale';
+import { SchemeContext } from '@/theme/theme';
+import { PALETTES } from '@/theme/tokens';
+
+import { RuntimeContext, useSaved, type Runtime } from './runtime';
+import { TodayContext, useClockDay } from './today';
+
+export function AppProviders({ runtime, children }: { runtime: Runtime; children: ReactNode }) {
+  const { device } = runtime.services;
+  const { theme, language, currency } = useSaved(runtime.settings);
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = theme === 'system' ? systemScheme : theme;
+  const { t } = useTranslation(undefined, { i18n: runtime.i18n, lng: language, useSuspense: false });
+  const locale = { t, format: createFormat(language, currency) };
+  const today = useClockDay();
+
+  useLayoutEffect(() => device.themeSystemControls(theme), [device, theme]);
+  useLayoutEffect(() => device.paintBackground(PALETTES[scheme].page), [device, scheme]);
+
+  return (
+    <RuntimeContext value={runtime}>
+      <QueryClientProvider client={runtime.queries}>
+        <LocaleContext value={locale}>
+          <SchemeContext value={scheme}>
+            <TodayContext value={today}>
+              <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+              <SafeAreaProvider initialMetrics={initialWindowMetrics}>{children}</SafeAreaProvider>
+            </TodayContext>
+          </SchemeContext>
+        </LocaleContext>
+      </QueryClientProvider>
+    </RuntimeContext>
+  );
+}
