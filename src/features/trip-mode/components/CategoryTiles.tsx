@@ -1,0 +1,43 @@
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { CATEGORIES, type Category } from '@/domain/records';
+import { CATEGORY_ICONS } from '@/features/expenses/category-icons';
+import { useLocale } from '@/i18n/locale';
+import { SPACE, TOUCH } from '@/theme/tokens';
+
+/** Fills the room it is given. It scrolls only when very large text leaves too little. */
+export function CategoryTiles({ onChoose }: { onChoose: (category: Category) => void }) {
+  const { t } = useLocale();
+  return (
+    <ScrollView contentContainerStyle={styles.grid}>
+      {CATEGORIES.map((category) => (
+        <Card
+          key={category}
+          onPress={() => onChoose(category)}
+          style={styles.tile}
+          testID={`category.${category}`}
+        >
+          <Icon name={CATEGORY_ICONS[category]} size={34} />
+          <Text variant="heading" centered>
+            {t(`category.${category}`)}
+          </Text>
+        </Card>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexGrow: 1, flexDirection: 'row', flexWrap: 'wrap', alignContent: 'stretch', gap: SPACE.small },
+  tile: {
+    flexGrow: 1,
+    minWidth: '47%',
+    minHeight: TOUCH.main,
+    alignItems: 'center',
+    gap: SPACE.tiny,
+    padding: SPACE.small,
+  },
+});

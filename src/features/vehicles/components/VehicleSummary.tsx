@@ -1,0 +1,52 @@
+import { Card } from '@/components/ui/Card';
+import { Figure, FigureGrid, HeroFigure } from '@/components/ui/Figures';
+import { Spread } from '@/components/ui/Layout';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { dotted } from '@/i18n/format';
+import { useLocale } from '@/i18n/locale';
+import { profitTone } from '@/theme/theme';
+
+import type { VehiclePage } from '../hooks/use-vehicle-page';
+
+export function VehicleSummary({ vehicle, totals, consumption, odometer }: VehiclePage) {
+  const { t, format } = useLocale();
+  return (
+    <Card look="hero">
+      <Spread>
+        <Text variant="strong">
+          {dotted(vehicle.nickname, t('vehicle.axleCount', { axles: vehicle.axles }))}
+        </Text>
+        {vehicle.archived && <Pill label={t('vehicle.archived')} />}
+      </Spread>
+      <HeroFigure
+        label={t('vehicle.yearProfit')}
+        value={format.money(totals.profit)}
+        tone={profitTone(totals.profit)}
+        testID="figure.profit"
+      />
+      <FigureGrid>
+        <Figure label={t('figure.margin')} value={format.percent(totals.margin)} testID="figure.margin" />
+        <Figure
+          label={t('figure.costPerKm')}
+          value={format.money(totals.costPerKm)}
+          testID="figure.costPerKm"
+        />
+        <Figure
+          label={t('figure.kmPerLitre')}
+          value={format.kmPerLitre(consumption.kmPerLitre)}
+          testID="figure.kmPerLitre"
+        />
+        <Figure label={t('odometer.label')} value={format.km(odometer?.km)} testID="figure.odometer" />
+      </FigureGrid>
+      <Text variant="hint">
+        {consumption.intervals > 0
+          ? t('vehicle.consumption', {
+              price: format.rate(consumption.pricePerLitre),
+              perKm: format.money(consumption.costPerKm),
+            })
+          : t('explain.needsFills')}
+      </Text>
+    </Card>
+  );
+}
