@@ -1,0 +1,53 @@
+import { withWorkFile, type BackupContext } from './backup-context';
+import { BackupError } from './backup-error';
+import { checkSize, restoreBackup, type Restored } from './file/restore-backup';
+import type { PickedFile } from '@/services/sharing';
+
+function restoreAfter(context: BackupContext, fetchTo: (path: string) => Promise<void>): Promise<Restored> {
+  const { store, services, backupState, activity } = context;
+  return withWorkFile(context, async (path) => {
+    await fetchTo(path);
+    const [md5, bytes] = [await services.cache.md5(path), await services.cache.size(path)];
+    const { ownMd5s } = backupState.get();
+
+    // Forgotten first: if the app dies after the switch, older records must not overwrite Drive unasked.
+    await backupState.update({ ownMd5s: [] });
+    const restored = await restoreBackup(store, services.cache, path, activity.enter('restoring')).catch(
+      async (error: unknown) => {
+        await backupState.update({ ownMd5s });
+        throw error;
+      },
+    );
+    const synced = { revision: restored.revision, md5 };
+    await backupState.update({
+      ownMd5s: [md5],
+      synced,
+      bytes,
+      missingPhotos: restored.missingPhotos,
+      paused: undefined,
+    });
+    return restored;
+  });
+}
+
+export function restoreFromDrive(context: BackupContext): Promise<Restored> {
+  const { remote, settings, backupState, activity } = context;
+  return activity.run(async () => {
+    const found = await remote.find();
+    if (!found) throw new BackupError('noBackup');
+    checkSize(found.bytes);
+    const restored = await restoreAfter(context, (path) =>
+      remote.download(found, path, activity.enter('downloading')),
+    );
+    await backupState.update({ failuresInARow: 0, problem: undefined });
+    await settings.update({ lastBackupAt: found.savedAt, lastBackupStatus: 'ok' });
+    return restored;
+  });
+}
+
+export function restoreFromFile(context: BackupContext, file: PickedFile): Promise<Restored> {
+  return context.activity.run(async () => {
+    checkSize(file.size);
+    return restoreAfter(context, file.copyTo);
+  });
+}
