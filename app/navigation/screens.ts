@@ -1,0 +1,50 @@
+import type { ComponentType } from 'react';
+
+import type { Routes, ScreenProps, TabRoutes } from '@/navigation/routes';
+
+import type * as LaterScreens from '../screens/later';
+import { HomeScreen } from '../screens/tabs/HomeScreen';
+import { onDemand } from './on-demand';
+
+type Screens = { [Name in keyof Routes]?: ComponentType<ScreenProps<Name>> };
+
+function later<Props extends object>(pick: (screens: typeof LaterScreens) => ComponentType<Props>) {
+  return onDemand(() => import('../screens/later').then(pick));
+}
+
+export const TABS = {
+  home: HomeScreen,
+  trips: later((screens) => screens.TripsScreen),
+  tires: later((screens) => screens.TiresScreen),
+  reports: later((screens) => screens.ReportsScreen),
+  more: later((screens) => screens.MoreScreen),
+} satisfies Record<keyof TabRoutes, ComponentType>;
+
+export const PAGES = {
+  TripForm: later((screens) => screens.TripFormScreen),
+  TripDetail: later((screens) => screens.TripDetailScreen),
+  TripMode: later((screens) => screens.TripModeScreen),
+  TripGroup: later((screens) => screens.TripGroupScreen),
+  Receivables: later((screens) => screens.ReceivablesScreen),
+  OfferCheck: later((screens) => screens.OfferCheckScreen),
+  OfferVerdict: later((screens) => screens.OfferVerdictScreen),
+  Calculator: later((screens) => screens.CalculatorScreen),
+  Vehicles: later((screens) => screens.VehiclesScreen),
+  VehicleForm: later((screens) => screens.VehicleFormScreen),
+  VehicleDetail: later((screens) => screens.VehicleDetailScreen),
+  TruckCostForm: later((screens) => screens.TruckCostFormScreen),
+  TireForm: later((screens) => screens.TireFormScreen),
+  TireDetail: later((screens) => screens.TireDetailScreen),
+  Comparison: later((screens) => screens.ComparisonScreen),
+  FreightChoice: later((screens) => screens.FreightChoiceScreen),
+  // Apart from the rest, since they alone need the network and validation libraries.
+  Backup: onDemand(async () => (await import('../screens/tools/BackupScreen')).BackupScreen),
+  EraseData: onDemand(async () => (await import('@/features/backup/components/EraseData')).EraseData),
+} satisfies Screens;
+
+export const SHEETS = {
+  Expense: later((screens) => screens.ExpenseScreen),
+  FinishTrip: later((screens) => screens.FinishTripScreen),
+  TireAction: later((screens) => screens.TireActionScreen),
+  Pdf: later((screens) => screens.PdfScreen),
+} satisfies Screens;

@@ -1,0 +1,25 @@
+// The screens that start-up does without.
+export { ComparisonScreen } from './reports/ComparisonScreen';
+export { FreightChoiceScreen } from './reports/FreightChoiceScreen';
+export { PdfScreen } from './reports/PdfScreen';
+export { MoreScreen } from './tabs/MoreScreen';
+export { ReportsScreen } from './tabs/ReportsScreen';
+export { TiresScreen } from './tabs/TiresScreen';
+export { TripsScreen } from './tabs/TripsScreen';
+export { TireActionScreen } from './tires/TireActionScreen';
+export { TireDetailScreen } from './tires/TireDetailScreen';
+export { TireFormScreen } from './tires/TireFormScreen';
+export { CalculatorScreen } from './tools/CalculatorScreen';
+export { OfferCheckScreen } from './tools/OfferCheckScreen';
+export { OfferVerdictScreen } from './tools/OfferVerdictScreen';
+export { ExpenseScreen } from './trips/ExpenseScreen';
+export { FinishTripScreen } from './trips/FinishTripScreen';
+export { ReceivablesScreen } from './trips/ReceivablesScreen';
+export { TripDetailScreen } from './trips/TripDetailScreen';
+export { TripFormScreen } from './trips/TripFormScreen';
+export { TripGroupScreen } from './trips/TripGroupScreen';
+export { TripModeScreen } from './trips/TripModeScreen';
+export { TruckCostFormScreen } from './vehicles/TruckCostFormScreen';
+export { VehicleDetailScreen } from './vehicles/VehicleDetailScreen';
+export { VehicleFormScreen } from './vehicles/VehicleFormScreen';
+export { VehiclesScreen } from './vehicles/VehiclesScreen';
