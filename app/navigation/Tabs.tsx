@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
 import { useScheduledBackup } from '@/features/backup/hooks/use-scheduled-backup';
 import { useResumedDraft } from '@/features/expenses/hooks/use-resumed-draft';
@@ -7,8 +7,11 @@ import { ScreenBoundary } from '@/features/recovery/components/ScreenBoundary';
 import type { TabRoutes } from '@/navigation/routes';
 import { useHousekeeping } from '@/providers/use-housekeeping';
 
-import { TABS } from './screens';
+import { loadLaterScreens, TABS } from './screens';
 import { TabBar } from './TabBar';
+
+// After Home has drawn, and before the user has read it and taps.
+const PRELOAD_AFTER_MS = 800;
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -21,6 +24,11 @@ export function Tabs() {
   useResumedDraft();
   useScheduledBackup();
   useHousekeeping();
+  useEffect(() => {
+    const timer = setTimeout(loadLaterScreens, PRELOAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}

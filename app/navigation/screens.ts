@@ -8,8 +8,11 @@ import { onDemand } from './on-demand';
 
 type Screens = { [Name in keyof Routes]?: ComponentType<ScreenProps<Name>> };
 
+export const loadLaterScreens = () => import('../screens/later');
+const loadBackupScreens = () => import('@/features/backup/on-demand');
+
 function later<Props extends object>(pick: (screens: typeof LaterScreens) => ComponentType<Props>) {
-  return onDemand(() => import('../screens/later').then(pick));
+  return onDemand(() => loadLaterScreens().then(pick));
 }
 
 export const TABS = {
@@ -37,9 +40,8 @@ export const PAGES = {
   TireDetail: later((screens) => screens.TireDetailScreen),
   Comparison: later((screens) => screens.ComparisonScreen),
   FreightChoice: later((screens) => screens.FreightChoiceScreen),
-  // Apart from the rest, since they alone need the network and validation libraries.
-  Backup: onDemand(async () => (await import('../screens/tools/BackupScreen')).BackupScreen),
-  EraseData: onDemand(async () => (await import('@/features/backup/components/EraseData')).EraseData),
+  Backup: onDemand(async () => (await loadBackupScreens()).BackupSettings),
+  EraseData: onDemand(async () => (await loadBackupScreens()).EraseData),
 } satisfies Screens;
 
 export const SHEETS = {

@@ -1,3 +1,3 @@
 import { runExpo } from './expo';
 
-runExpo(['export', 'dev', '--platform', 'web', ...process.argv.slice(2)]);
+runExpo(['export', 'dev', '--platform', 'web']);

@@ -1,4 +1,4 @@
-import type { infer as Infer } from 'zod/mini';
+import type { infer as Infer } from 'zod/v3';
 
 import { monthOf, type Month } from './calendar';
 import type { expenseSchema, tripSchema, truckCostSchema, vehicleSchema } from './schemas';

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { LIMITS } from './limits';
 import { CATEGORIES, COMMISSION_BASES, FUEL_VALUES, TRIP_STATUSES } from './records';
@@ -16,7 +16,7 @@ import {
   wholeUpTo,
 } from './schema-fields';
 
-const listedCost = { id, label: name, firstMonth: month, lastMonth: z.optional(month) };
+const listedCost = { id, label: name, firstMonth: month, lastMonth: month.optional() };
 
 export const truckCostSchema = z.union([
   z.object({ ...listedCost, period: z.enum(['month', 'year']), amount: cents }),
@@ -26,9 +26,9 @@ export const truckCostSchema = z.union([
 
 export const vehicleSchema = z.object({
   id,
-  plate: z.string().check(z.minLength(1), z.maxLength(LIMITS.plateLength)),
+  plate: z.string().min(1).max(LIMITS.plateLength),
   nickname: name,
-  axles: z.int().check(z.gte(LIMITS.minAxles), z.lte(LIMITS.maxAxles)),
+  axles: z.number().int().gte(LIMITS.minAxles).lte(LIMITS.maxAxles),
   /** The axles, counted from the front, with one tire a side. The others have two. */
   singleAxles: z.array(wholeUpTo(LIMITS.maxAxles)),
   costs: z.array(truckCostSchema),
@@ -37,7 +37,7 @@ export const vehicleSchema = z.object({
 });
 
 // Empty for a place typed without a state.
-const state = z.string().check(z.regex(/^([A-Z]{2})?$/));
+const state = z.string().regex(/^([A-Z]{2})?$/);
 
 export const tripSchema = z.object({
   id,
@@ -46,44 +46,44 @@ export const tripSchema = z.object({
   originState: state,
   destination: name,
   destinationState: state,
-  clientName: z.optional(name),
-  cargoDescription: z.optional(name),
-  cargoWeightKg: z.optional(upTo(LIMITS.kg)),
-  pricePerTonne: z.optional(cents),
+  clientName: name.optional(),
+  cargoDescription: name.optional(),
+  cargoWeightKg: upTo(LIMITS.kg).optional(),
+  pricePerTonne: cents.optional(),
   freightAmount: cents,
   advanceAmount: cents,
-  balanceReceivedOn: z.optional(day),
-  plannedKm: z.optional(upTo(LIMITS.km)),
-  startOdometer: z.optional(odometer),
-  endOdometer: z.optional(odometer),
+  balanceReceivedOn: day.optional(),
+  plannedKm: upTo(LIMITS.km).optional(),
+  startOdometer: odometer.optional(),
+  endOdometer: odometer.optional(),
   startDate: day,
-  endDate: z.optional(day),
+  endDate: day.optional(),
   status: z.enum(TRIP_STATUSES),
-  minFreightRef: z.optional(cents),
-  driverName: z.optional(name),
-  commissionPercent: z.optional(upTo(LIMITS.percent)),
-  commissionBase: z.optional(z.enum(COMMISSION_BASES)),
+  minFreightRef: cents.optional(),
+  driverName: name.optional(),
+  commissionPercent: upTo(LIMITS.percent).optional(),
+  commissionBase: z.enum(COMMISSION_BASES).optional(),
   createdAt: instant,
   updatedAt: instant,
 });
 
 export const expenseSchema = z.object({
   id,
-  tripId: z.optional(id),
+  tripId: id.optional(),
   vehicleId: id,
   category: z.enum(CATEGORIES),
   amount: cents,
   date: day,
-  odometer: z.optional(odometer),
-  litres: z.optional(upTo(LIMITS.litres)),
+  odometer: odometer.optional(),
+  litres: upTo(LIMITS.litres).optional(),
   /** In reais, since a pump price keeps three decimals. */
-  pricePerLitre: z.optional(upTo(LIMITS.pricePerLitre)),
+  pricePerLitre: upTo(LIMITS.pricePerLitre).optional(),
   /** Which of a fill's three values came from the other two. */
-  derived: z.optional(z.enum(FUEL_VALUES)),
-  fullTank: z.optional(z.boolean()),
+  derived: z.enum(FUEL_VALUES).optional(),
+  fullTank: z.boolean().optional(),
   /** The listed truck cost that this pays. It has no effect once that cost is deleted. */
-  paysCostId: z.optional(id),
-  note: z.optional(note),
-  photoPath: z.optional(photoName),
+  paysCostId: id.optional(),
+  note: note.optional(),
+  photoPath: photoName.optional(),
   createdAt: instant,
 });

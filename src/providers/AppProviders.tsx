@@ -1,12 +1,11 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { useLayoutEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { createFormat } from '@/i18n/format';
-import { LocaleContext } from '@/i18n/locale';
+import { loadLocale } from '@/i18n/load-locale';
+import { LocaleContext, type Locale } from '@/i18n/locale';
 import { SchemeContext } from '@/theme/theme';
 import { PALETTES } from '@/theme/tokens';
 
@@ -18,13 +17,20 @@ export function AppProviders({ runtime, children }: { runtime: Runtime; children
   const { theme, language, currency } = useSaved(runtime.settings);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'system' ? systemScheme : theme;
-  const { t } = useTranslation(undefined, { i18n: runtime.i18n, lng: language, useSuspense: false });
-  const locale = { t, format: createFormat(language, currency) };
+  const [locale, setLocale] = useState<Locale>();
   const today = useClockDay();
 
   useLayoutEffect(() => device.themeSystemControls(theme), [device, theme]);
   useLayoutEffect(() => device.paintBackground(PALETTES[scheme].page), [device, scheme]);
+  useLayoutEffect(() => {
+    let isCurrent = true;
+    void loadLocale(language, currency).then((loaded) => isCurrent && setLocale(loaded));
+    return () => {
+      isCurrent = false;
+    };
+  }, [language, currency]);
 
+  if (!locale) return null;
   return (
     <RuntimeContext value={runtime}>
       <QueryClientProvider client={runtime.queries}>

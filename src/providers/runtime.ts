@@ -4,7 +4,6 @@ import { createContext, use, useSyncExternalStore } from 'react';
 import { TEMPORARY } from '@/config/temporary-files';
 import { NO_BACKUP_YET } from '@/domain/backup-policy';
 import { defaultSettings } from '@/domain/settings';
-import { createI18n } from '@/i18n/i18n';
 import type { Services } from '@/services/services';
 import { RecordStore } from '@/storage/record-store';
 import { SavedValue } from '@/storage/saved-value';
@@ -36,7 +35,7 @@ export async function createRuntime(services: Services) {
     void queries.cancelQueries(reads).then(() => queries.invalidateQueries(reads));
   });
 
-  return { services, store, settings, backupState, queries, i18n: createI18n(settings.get().language) };
+  return { services, store, settings, backupState, queries };
 }
 
 export const RuntimeContext = createContext<Runtime | undefined>(undefined);

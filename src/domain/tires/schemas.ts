@@ -1,27 +1,27 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { cents, day, id, name, note, odometer } from '../schema-fields';
 
-const position = z.string().check(z.regex(/^([1-9][LR][IO]?|SPARE)$/));
-const count = z.int().check(z.gte(0));
+const position = z.string().regex(/^([1-9][LR][IO]?|SPARE)$/);
+const count = z.number().int().gte(0);
 
 export const tireSchema = z.object({
   id,
-  vehicleId: z.optional(id),
+  vehicleId: id.optional(),
   fireNumber: name,
   brand: name,
   size: name,
   purchaseDate: day,
   purchaseCost: cents,
-  position: z.optional(position),
-  installOdometer: z.optional(odometer),
+  position: position.optional(),
+  installOdometer: odometer.optional(),
   status: z.enum(['in_use', 'stock', 'retreading', 'discarded']),
   retreadCount: count,
   totalKm: count,
   // What a tire already in service had behind it when it was entered.
-  priorRetreads: z.optional(count),
-  priorRetreadCost: z.optional(cents),
-  priorKm: z.optional(odometer),
+  priorRetreads: count.optional(),
+  priorRetreadCost: cents.optional(),
+  priorKm: odometer.optional(),
 });
 
 export const tireEventSchema = z.object({
@@ -32,17 +32,17 @@ export const tireEventSchema = z.object({
   type: z.enum(['install', 'move', 'remove', 'retread', 'discard']),
   date: day,
   /** The vehicle the tire went onto, else the one it was last on. `odometer` is this vehicle's. */
-  vehicleId: z.optional(id),
-  odometer: z.optional(odometer),
+  vehicleId: id.optional(),
+  odometer: odometer.optional(),
   /** For a move between vehicles: the one left, and its odometer. */
-  fromVehicleId: z.optional(id),
-  fromOdometer: z.optional(odometer),
-  fromPosition: z.optional(position),
-  toPosition: z.optional(position),
-  cost: z.optional(cents),
+  fromVehicleId: id.optional(),
+  fromOdometer: odometer.optional(),
+  fromPosition: position.optional(),
+  toPosition: position.optional(),
+  cost: cents.optional(),
   /** A retread and its cost count from this day. */
-  returnedOn: z.optional(day),
+  returnedOn: day.optional(),
   /** Shared by the two moves of a swap. */
-  swapId: z.optional(id),
-  note: z.optional(note),
+  swapId: id.optional(),
+  note: note.optional(),
 });

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { RecordCounts } from '@/domain/backup-policy';
 import { groupBy } from '@/domain/collections';
@@ -17,7 +17,7 @@ import type { Entry } from './read-entries';
 
 const photoSchema = z.object({
   name: photoName,
-  base64: z.string().check(z.refine((text) => text.length % 4 === 0 && !/[^A-Za-z0-9+/=]|=[^=]/.test(text))),
+  base64: z.string().refine((text) => text.length % 4 === 0 && !/[^A-Za-z0-9+/=]|=[^=]/.test(text)),
 });
 
 /** Validates a backup's records one by one and writes them into a state that is not yet in use. */
@@ -76,7 +76,7 @@ export class StagedBackup {
 
   private parse<Parsed extends { id: string }>(
     list: RecordList,
-    schema: z.ZodMiniType<Parsed>,
+    schema: z.ZodType<Parsed>,
     value: unknown,
   ): Parsed {
     const place = `${list}[${this.counts[list]++}]`;

@@ -7,10 +7,7 @@ import { useRuntime, type Runtime } from '@/providers/runtime';
 
 async function runIfDue(runtime: Runtime): Promise<void> {
   if (!isBackupDue(runtime.settings.get(), currentDay())) return;
-  const [{ backUpIfDue }, { backupContext }] = await Promise.all([
-    import('../back-up'),
-    import('../backup-context'),
-  ]);
+  const { backUpIfDue, backupContext } = await import('../on-demand');
   const context = backupContext(runtime);
   // Coming back from the sign-in page or the share sheet is part of that work, and no new opening.
   if (!context.activity.get()) await backUpIfDue(context);

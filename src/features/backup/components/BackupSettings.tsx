@@ -1,12 +1,13 @@
 import { Screen } from '@/components/ui/Screen';
-import { DriveCard } from '@/features/backup/components/DriveCard';
-import { FileCopyCard } from '@/features/backup/components/FileCopyCard';
-import { PausedBackup } from '@/features/backup/components/PausedBackup';
-import { WorkStatus } from '@/features/backup/components/WorkStatus';
-import { useBackupWork } from '@/features/backup/hooks/use-backup-work';
 import { useLocale } from '@/i18n/locale';
 
-export function BackupScreen() {
+import { useBackupWork } from '../hooks/use-backup-work';
+import { DriveCard } from './DriveCard';
+import { FileCopyCard } from './FileCopyCard';
+import { PausedBackup } from './PausedBackup';
+import { WorkStatus } from './WorkStatus';
+
+export function BackupSettings() {
   const { t } = useLocale();
   const work = useBackupWork();
   return (
