@@ -54,7 +54,7 @@ const config: ExpoConfig = {
     '@react-native-community/datetimepicker',
     [
       'expo-splash-screen',
-      { image: './assets/images/splash.png', imageWidth: 160, backgroundColor: ICON_BACKGROUND },
+      { image: './assets/images/splash.png', imageWidth: 150, backgroundColor: ICON_BACKGROUND },
     ],
     [
       'expo-image-picker',

@@ -8,7 +8,19 @@ const screensAndParts = ['./app', './src/features', './src/components', './src/p
 module.exports = defineConfig([
   { ignores: ['**/dist', '**/.expo', 'android', 'ios', 'test-results', 'playwright-report'] },
   expo,
-  { settings: { 'import/resolver': { typescript: true } } },
+  {
+    settings: { 'import/resolver': { typescript: true }, 'import/internal-regex': '^@/' },
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling']],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+        },
+      ],
+    },
+  },
   { files: ['**/*.config.js'], languageOptions: { globals: globals.node } },
   { files: tests, languageOptions: { globals: globals.jest } },
   {

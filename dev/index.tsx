@@ -1,8 +1,8 @@
 import { registerRootComponent } from 'expo';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 
-import { App } from '../app/App';
 import { isWideWindow, showPhoneFrame } from './phone-frame';
+import { App } from '../app/App';
 import { browserServices, SIGN_IN_RETURN_PATH } from './stand-ins/services';
 
 async function start() {

@@ -2,9 +2,9 @@ import type { ComponentType } from 'react';
 
 import type { Routes, ScreenProps, TabRoutes } from '@/navigation/routes';
 
+import { onDemand } from './on-demand';
 import type * as LaterScreens from '../screens/later';
 import { HomeScreen } from '../screens/tabs/HomeScreen';
-import { onDemand } from './on-demand';
 
 type Screens = { [Name in keyof Routes]?: ComponentType<ScreenProps<Name>> };
 
@@ -40,6 +40,7 @@ export const PAGES = {
   TireDetail: later((screens) => screens.TireDetailScreen),
   Comparison: later((screens) => screens.ComparisonScreen),
   FreightChoice: later((screens) => screens.FreightChoiceScreen),
+  Recovery: later((screens) => screens.RecoveryScreen),
   Backup: onDemand(async () => (await loadBackupScreens()).BackupSettings),
   EraseData: onDemand(async () => (await loadBackupScreens()).EraseData),
 } satisfies Screens;

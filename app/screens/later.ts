@@ -12,6 +12,7 @@ export { TireFormScreen } from './tires/TireFormScreen';
 export { CalculatorScreen } from './tools/CalculatorScreen';
 export { OfferCheckScreen } from './tools/OfferCheckScreen';
 export { OfferVerdictScreen } from './tools/OfferVerdictScreen';
+export { RecoveryScreen } from './tools/RecoveryScreen';
 export { ExpenseScreen } from './trips/ExpenseScreen';
 export { FinishTripScreen } from './trips/FinishTripScreen';
 export { ReceivablesScreen } from './trips/ReceivablesScreen';

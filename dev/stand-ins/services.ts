@@ -1,15 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { openExpoAuthSession } from '@/services/auth-session';
 import { expoCrypto } from '@/services/crypto';
 import { expoDevice } from '@/services/device';
-import { openExpoAuthSession } from '@/services/auth-session';
 import { expoReceiptCamera } from '@/services/receipts';
 import type { Services } from '@/services/services';
 
-import { version } from '../../package.json';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFileArea, databaseShelf, memoryShelf } from './files';
 import { browserPrinter, browserSharing } from './printing';
+import { version } from '../../package.json';
 
 export const SIGN_IN_RETURN_PATH = '/oauth2redirect';
 

@@ -52,6 +52,7 @@ export type Routes = {
   Pdf: ReportRequest;
   Backup: undefined;
   EraseData: undefined;
+  Recovery: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -75,12 +75,15 @@ export class RecordStore {
         return ++this.lastSerial;
       });
       const next = new NextState(this.files, new Snapshot(this.files, emptyManifest(set)), set);
+      const discard = () => this.files.area.remove(`${SETS_FOLDER}/${set}`);
+      // A restore that was killed may have left files under this same number.
+      await discard();
       try {
         const result = await fill(next);
         const manifest = await next.finish();
         return { ...result, revision: await this.writes.run(() => this.publish(manifest)) };
       } catch (error) {
-        await this.files.area.remove(`${SETS_FOLDER}/${set}`);
+        await discard();
         throw error;
       }
     });

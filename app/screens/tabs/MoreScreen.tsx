@@ -39,7 +39,7 @@ export function MoreScreen() {
   return (
     <Screen tab title={t('tab.more')} aside={yourData}>
       <RowCard
-        icon="bus-outline"
+        icon="truck"
         title={t('vehicle.title')}
         hint={t('vehicle.hint')}
         onPress={() => navigation.navigate('Vehicles')}

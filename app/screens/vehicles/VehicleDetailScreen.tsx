@@ -1,6 +1,6 @@
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { ProfitByMonth } from '@/features/vehicles/components/ProfitByMonth';
+import { ProfitBars } from '@/features/fleet/components/ProfitBars';
 import { TruckCosts } from '@/features/vehicles/components/TruckCosts';
 import { DeleteVehicleButton, VehicleActions } from '@/features/vehicles/components/VehicleActions';
 import { VehicleExpenses } from '@/features/vehicles/components/VehicleExpenses';
@@ -10,7 +10,7 @@ import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function VehicleDetailScreen({ route, navigation }: ScreenProps<'VehicleDetail'>) {
-  const { t } = useLocale();
+  const { t, format } = useLocale();
   const { vehicleId } = route.params;
   const page = useVehiclePage(vehicleId);
   if (!page) return <Screen title={t('vehicle.label')} />;
@@ -19,7 +19,10 @@ export function VehicleDetailScreen({ route, navigation }: ScreenProps<'VehicleD
       title={page.vehicle.plate}
       aside={
         <>
-          <ProfitByMonth months={page.months} />
+          <ProfitBars
+            title={t('vehicle.profitByMonth')}
+            bars={page.months.map(({ month, profit }) => ({ label: format.period(month), profit })).reverse()}
+          />
           <DeleteVehicleButton vehicle={page.vehicle} />
         </>
       }

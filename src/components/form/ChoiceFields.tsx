@@ -1,8 +1,8 @@
+import { FieldFrame } from './FieldFrame';
+import { useField, type FieldProps } from './use-field';
 import { Segmented } from '../ui/Segmented';
 import { Select, type Option } from '../ui/Select';
 import { Toggle } from '../ui/Toggle';
-import { FieldFrame } from './FieldFrame';
-import { useField, type FieldProps } from './use-field';
 
 interface ChoiceFieldProps extends FieldProps {
   options: readonly Option[];

@@ -3,12 +3,12 @@ import { UNKNOWN } from '@/i18n/format';
 import { useLocale } from '@/i18n/locale';
 import { useRuntime } from '@/providers/runtime';
 
+import { FieldFrame } from './FieldFrame';
+import { useField, type FieldProps } from './use-field';
 import { Icon } from '../ui/Icon';
 import { useSheet } from '../ui/Overlay';
 import { Text } from '../ui/Text';
 import { Well } from '../ui/Well';
-import { FieldFrame } from './FieldFrame';
-import { useField, type FieldProps } from './use-field';
 
 export function DateField(props: FieldProps) {
   const { DatePicker } = useRuntime().services;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
+import type { FieldProps } from './use-field';
 import { Stack } from '../ui/Layout';
 import { Text } from '../ui/Text';
-import type { FieldProps } from './use-field';
 
 interface FieldFrameProps extends FieldProps {
   children: ReactNode;

@@ -1,16 +1,17 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 
 import { useLocale } from '@/i18n/locale';
+import { useAppNavigation } from '@/navigation/routes';
 import { DamagedRecordsError } from '@/storage/errors';
 
+import type { TypedForm, Values } from './use-typed-form';
 import { Button } from '../ui/Button';
 import { useConfirm } from '../ui/Confirm';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { Sheet } from '../ui/Sheet';
 import { hideToast } from '../ui/Toasts';
-import type { TypedForm, Values } from './use-typed-form';
 
 interface FormScreenProps<Declared> {
   title: string;
@@ -34,9 +35,9 @@ export function FormScreen<Declared>({
   sheet,
 }: FormScreenProps<Declared>) {
   const { t } = useLocale();
-  const navigation = useNavigation();
+  const navigation = useAppNavigation();
   const confirm = useConfirm();
-  const [failure, setFailure] = useState<string>();
+  const [failure, setFailure] = useState<'saveDamaged' | 'saveFailed'>();
   // A ref, because a second tap can come before the next render.
   const saving = useRef(false);
 
@@ -59,14 +60,32 @@ export function FormScreen<Declared>({
     saving.current = true;
     setFailure(undefined);
     await form.submit(onSave).catch((error: unknown) => {
-      setFailure(t(error instanceof DamagedRecordsError ? 'form.saveDamaged' : 'form.saveFailed'));
+      setFailure(error instanceof DamagedRecordsError ? 'saveDamaged' : 'saveFailed');
     });
     saving.current = false;
   }
 
+  function recover() {
+    setFailure(undefined);
+    navigation.navigate('Recovery');
+  }
+
   const footer = (
     <>
-      {failure ? <Notice kind="error" text={failure} testID="notice.saveFailed" /> : notice}
+      {failure ? (
+        <Notice
+          kind="error"
+          text={t(`form.${failure}`)}
+          action={
+            failure === 'saveDamaged'
+              ? { label: t('recovery.open'), onPress: recover, testID: 'action.recovery' }
+              : undefined
+          }
+          testID="notice.saveFailed"
+        />
+      ) : (
+        notice
+      )}
       <Button variant="primary" label={saveLabel ?? t('common.save')} onPress={save} testID="action.save" />
     </>
   );

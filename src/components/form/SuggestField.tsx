@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { themedStyles } from '@/theme/theme';
 import { RADIUS, SPACE } from '@/theme/tokens';
 
+import { TextField, type TextFieldProps } from './TextField';
 import { Columns, Stack } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { TextField, type TextFieldProps } from './TextField';
 
 export interface Suggestion {
   label: string;

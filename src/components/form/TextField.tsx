@@ -1,11 +1,11 @@
 import type { NumberKind } from '@/domain/typed-number';
 import { useLocale } from '@/i18n/locale';
 
-import { Text } from '../ui/Text';
-import { Input, type InputProps } from '../ui/Well';
 import { FieldFrame } from './FieldFrame';
 import { useDebounced } from './use-debounced';
 import { useField, type FieldProps } from './use-field';
+import { Text } from '../ui/Text';
+import { Input, type InputProps } from '../ui/Well';
 
 const PRICED: NumberKind[] = ['money', 'pricePerLitre', 'perKm'];
 const UNITS: Partial<Record<NumberKind, string>> = {

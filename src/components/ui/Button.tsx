@@ -1,8 +1,7 @@
-import type { ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { themedStyles, useColors } from '@/theme/theme';
-import { RADIUS, SPACE, type Tone } from '@/theme/tokens';
+import { RADIUS, SPACE, TOUCH, type Tone } from '@/theme/tokens';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -15,12 +14,23 @@ export interface ButtonProps {
   onPress: () => void;
   variant?: keyof typeof TONES;
   icon?: IconName;
+  /** The tall form, for the main action of a screen that has no keyboard to make room for. */
+  main?: boolean;
   busy?: boolean;
   disabled?: boolean;
   testID?: string;
 }
 
-export function Button({ label, onPress, variant = 'outlined', icon, busy, disabled, testID }: ButtonProps) {
+export function Button({
+  label,
+  onPress,
+  variant = 'outlined',
+  icon,
+  main,
+  busy,
+  disabled,
+  testID,
+}: ButtonProps) {
   const styles = useStyles();
   const colors = useColors();
   const tone = TONES[variant];
@@ -31,7 +41,7 @@ export function Button({ label, onPress, variant = 'outlined', icon, busy, disab
       disabled={disabled || busy}
       onPress={() => onPress()}
       testID={testID}
-      style={[styles.button, styles[variant]]}
+      style={[styles.button, styles[variant], main && styles.main]}
     >
       {busy ? (
         <ActivityIndicator color={colors[tone]} aria-hidden />
@@ -42,23 +52,6 @@ export function Button({ label, onPress, variant = 'outlined', icon, busy, disab
         {label}
       </Text>
     </Touchable>
-  );
-}
-
-/** Buttons side by side while their labels fit, and on further lines when they do not. */
-export function ButtonRow({ children }: { children: ReactNode[] }) {
-  const styles = useStyles();
-  return (
-    <View style={styles.row}>
-      {children.map(
-        (child, index) =>
-          child && (
-            <View key={index} style={styles.cell}>
-              {child}
-            </View>
-          ),
-      )}
-    </View>
   );
 }
 
@@ -77,6 +70,7 @@ export function IconButton({ icon, label, tone, onPress, ...rest }: IconButtonPr
 
 const useStyles = themedStyles((colors) => ({
   button: {
+    minHeight: TOUCH.field,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.small,
@@ -84,11 +78,10 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: SPACE.small,
     borderRadius: RADIUS.control,
   },
-  primary: { minHeight: 58, backgroundColor: colors.action },
-  outlined: { minHeight: 52, borderWidth: 1, borderColor: colors.heroBorder, backgroundColor: colors.card },
-  quiet: {},
-  danger: {},
+  primary: { backgroundColor: colors.action },
+  outlined: { borderWidth: 1, borderColor: colors.heroBorder, backgroundColor: colors.card },
+  quiet: { minHeight: TOUCH.least },
+  danger: { minHeight: TOUCH.least },
+  main: { minHeight: TOUCH.main },
   iconButton: { alignItems: 'center' },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.small },
-  cell: { flexGrow: 1, flexShrink: 1, minWidth: '40%' },
 }));

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { themedStyles } from '@/theme/theme';
@@ -63,11 +62,6 @@ export function Figure({ label, value, tone, testID, onPress }: FigureProps & { 
   );
 }
 
-/** Two figures a line, or one where an amount needs the room. */
-export function FigureGrid({ children }: { children: ReactNode }) {
-  return <View style={useStyles().grid}>{children}</View>;
-}
-
 interface LineProps extends FigureProps {
   hint?: string;
   total?: boolean;
@@ -100,8 +94,7 @@ export type Fact = [label: string, value: string | false | undefined];
 
 const useStyles = themedStyles((colors) => ({
   digits: { fontVariant: ['tabular-nums'] },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.small },
-  figure: { flexGrow: 1, flexShrink: 1, minWidth: '47%', gap: 2 },
+  figure: { flexGrow: 1, gap: 2 },
   tappable: {
     paddingHorizontal: SPACE.medium,
     paddingVertical: SPACE.small,

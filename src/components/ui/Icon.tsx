@@ -1,10 +1,13 @@
 import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons';
-import { View } from 'react-native';
+import { Image, View } from 'react-native';
 
 import { themedStyles, useColors } from '@/theme/theme';
 import { RADIUS, type Tone } from '@/theme/tokens';
 
-export type IconName = IoniconsIconName;
+/** Ionicons has no truck, so that one is the app's own mark. */
+export type IconName = IoniconsIconName | 'truck';
+
+const TRUCK = require('../../../assets/images/truck.png');
 
 interface IconProps {
   name: IconName;
@@ -14,7 +17,10 @@ interface IconProps {
 
 /** Hidden from screen readers: the text beside an icon, or its button's label, carries the meaning. */
 export function Icon({ name, size = 22, tone = 'link' }: IconProps) {
-  return <Ionicons name={name} size={size} color={useColors()[tone]} aria-hidden />;
+  const color = useColors()[tone];
+  if (name === 'truck')
+    return <Image source={TRUCK} tintColor={color} style={{ width: size, height: size }} aria-hidden />;
+  return <Ionicons name={name} size={size} color={color} aria-hidden />;
 }
 
 export function IconTile({ size = 44, ...icon }: IconProps) {

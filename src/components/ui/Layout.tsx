@@ -41,6 +41,15 @@ export function Columns({ children, shares = [] }: { children: ReactNode; shares
   );
 }
 
+/** Two equal cells a line. One whose content needs more room takes a line to itself. */
+export function Grid({ children, style }: ViewProps) {
+  return (
+    <View style={[styles.grid, style]}>
+      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+    </View>
+  );
+}
+
 export function Divider() {
   return <View style={{ height: 1, backgroundColor: useColors().border }} />;
 }
@@ -50,4 +59,6 @@ const styles = StyleSheet.create({
   inline: { flexDirection: 'row', alignItems: 'center' },
   spread: { flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACE.small, rowGap: SPACE.tiny },
   columns: { flexDirection: 'row' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'stretch', margin: -SPACE.tiny },
+  cell: { flexGrow: 1, flexShrink: 1, minWidth: '50%', padding: SPACE.tiny },
 });

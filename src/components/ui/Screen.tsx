@@ -74,7 +74,7 @@ export function Screen({ title, children, tab, titleAction, aside, footer, fixed
           </ScrollView>
         )}
         {footer ? (
-          <Stack gap="small" style={[styles.column, styles.footer]}>
+          <Stack gap="small" style={[styles.column, styles.footer, !fixed && !sideBySide && styles.ruled]}>
             {footer}
           </Stack>
         ) : null}
@@ -98,5 +98,6 @@ const useStyles = themedStyles((colors) => ({
   },
   scrolled: { flexGrow: 1, gap: SPACE.medium, paddingBottom: SPACE.gutter },
   sideBySide: { flexDirection: 'row', gap: SPACE.gutter },
+  ruled: { borderTopWidth: 1, borderColor: colors.border },
   footer: { paddingTop: SPACE.small, paddingBottom: SPACE.medium },
 }));

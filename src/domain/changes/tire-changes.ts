@@ -1,10 +1,10 @@
 import { putById, removeById } from '../collections';
 import type { Tire, TireBook } from '../records';
 import { foldText } from '../text';
+import type { Change, Refusal } from './change';
 import { applyAction, withoutLastAction, type TireAction, type TireRefusal } from '../tires/actions';
 import { historyOf, replay } from '../tires/history';
 import { tireAt } from '../tires/positions';
-import type { Change, Refusal } from './change';
 
 export type TireInput = Omit<Tire, 'status' | 'retreadCount' | 'totalKm'>;
 

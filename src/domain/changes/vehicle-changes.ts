@@ -1,8 +1,8 @@
 import { putById, removeById } from '../collections';
 import type { Records, Tire, TruckCost, Vehicle } from '../records';
 import { normalizePlate } from '../text';
-import { positionsOf } from '../tires/positions';
 import type { Change, Refusal, Stamp } from './change';
+import { positionsOf } from '../tires/positions';
 
 export type VehicleInput = Pick<Vehicle, 'plate' | 'nickname' | 'axles' | 'singleAxles'>;
 export type VehicleRefusal =

@@ -1,7 +1,8 @@
+import type { PickedFile } from '@/services/sharing';
+
 import { withWorkFile, type BackupContext } from './backup-context';
 import { BackupError } from './backup-error';
 import { checkSize, restoreBackup, type Restored } from './file/restore-backup';
-import type { PickedFile } from '@/services/sharing';
 
 function restoreAfter(context: BackupContext, fetchTo: (path: string) => Promise<void>): Promise<Restored> {
   const { store, services, backupState, activity } = context;

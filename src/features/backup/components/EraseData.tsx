@@ -13,9 +13,9 @@ import { useRuntime, useSaved } from '@/providers/runtime';
 import type { BackupContext } from '../backup-context';
 import { failureText } from '../backup-labels';
 import { eraseDriveBackup, erasePhoneData } from '../erase';
-import { useBackupWork } from '../hooks/use-backup-work';
 import { useTypedConfirmation } from './TypedConfirmation';
 import { WorkStatus } from './WorkStatus';
+import { useBackupWork } from '../hooks/use-backup-work';
 
 export function EraseData() {
   const locale = useLocale();

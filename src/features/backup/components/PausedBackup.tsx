@@ -5,9 +5,9 @@ import { useLocale } from '@/i18n/locale';
 import { useRuntime, useSaved } from '@/providers/runtime';
 
 import { backUp } from '../back-up';
+import { useTypedConfirmation } from './TypedConfirmation';
 import type { BackupWork } from '../hooks/use-backup-work';
 import { useRestore } from '../hooks/use-restore';
-import { useTypedConfirmation } from './TypedConfirmation';
 
 export function PausedBackup(work: BackupWork) {
   const { t } = useLocale();

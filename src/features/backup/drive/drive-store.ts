@@ -4,11 +4,11 @@ import type { OnProgress } from '@/storage/pace';
 
 import { BackupError, problemOf } from '../backup-error';
 import type { BackupStore, LocalBackup } from '../backup-store';
-import { RECORD_LISTS } from '../file/format';
 import { callDrive, FILE_FIELDS, TRANSFER_BYTES, type DriveFile, type DriveRequest } from './drive-api';
 import { uploadInParts, uploadWhole, type Upload } from './drive-upload';
 import type { GoogleAccount } from './google-account';
 import { isPassing, withRetries } from './http';
+import { RECORD_LISTS } from '../file/format';
 
 const FILE_NAME = 'backup.json';
 const FILES = '/drive/v3/files';

@@ -7,6 +7,7 @@ import { useRuntime } from '@/providers/runtime';
 
 import type { Stage } from '../backup-activity';
 import { backupContext, type BackupContext } from '../backup-context';
+import { problemOf } from '../backup-error';
 import { failureText } from '../backup-labels';
 
 // A record typed during these would be replaced a moment later, so the screen cannot be left.
@@ -29,6 +30,7 @@ export function useBackupWork() {
     run: mutate,
     activity,
     isBusy: isPending || activity !== undefined,
+    problem: error && problemOf(error),
     failure: error && failureText(error, locale),
   };
 }

@@ -16,10 +16,10 @@ import { useRuntime } from '@/providers/runtime';
 
 import { EXPENSE_RULES, type ExpenseValues } from '../expense-rules';
 import { followFill } from '../follow-fill';
+import { ReceiptField } from './ReceiptField';
 import { useExpenseChanges } from '../hooks/use-expense-changes';
 import type { ExpenseOpening } from '../hooks/use-expense-opening';
 import { useReceipt } from '../hooks/use-receipt';
-import { ReceiptField } from './ReceiptField';
 
 export function ExpenseSheet({
   target,

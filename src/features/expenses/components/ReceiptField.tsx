@@ -1,7 +1,7 @@
 import { Image, StyleSheet } from 'react-native';
 
-import { Button, ButtonRow } from '@/components/ui/Button';
-import { Inline, Spread } from '@/components/ui/Layout';
+import { Button } from '@/components/ui/Button';
+import { Grid, Inline, Spread } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { useOverlay } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
@@ -12,8 +12,8 @@ import { useRuntime } from '@/providers/runtime';
 import { RADIUS } from '@/theme/tokens';
 
 import { photoUri } from '../expense-details';
-import type { Receipt } from '../hooks/use-receipt';
 import { PhotoViewer } from './PhotoViewer';
+import type { Receipt } from '../hooks/use-receipt';
 
 export function ReceiptField({ receipt }: { receipt: Receipt }) {
   const { t } = useLocale();
@@ -64,7 +64,7 @@ export function ReceiptField({ receipt }: { receipt: Receipt }) {
         />
       )}
       {receipt.isError && <Notice kind="error" text={t('receipt.failed')} />}
-      <ButtonRow>
+      <Grid>
         <Button
           icon="camera-outline"
           label={t('receipt.camera')}
@@ -79,7 +79,7 @@ export function ReceiptField({ receipt }: { receipt: Receipt }) {
           onPress={() => receipt.attach('chooseFromGallery')}
           testID="action.gallery"
         />
-      </ButtonRow>
+      </Grid>
     </>
   );
 }

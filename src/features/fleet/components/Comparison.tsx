@@ -12,9 +12,11 @@ import { vehicleName } from '@/features/vehicles/vehicle-labels';
 import { useLocale } from '@/i18n/locale';
 import { useAppNavigation } from '@/navigation/routes';
 
-import { useComparison, type ComparedRow, type Grouping } from '../hooks/use-comparison';
 import { ComparisonCard } from './ComparisonCard';
+import { ProfitBars } from './ProfitBars';
+import { useComparison, type ComparedRow, type Grouping } from '../hooks/use-comparison';
 
+const ROWS_AT_A_GLANCE = 6;
 const UNITS = ['month', 'year'] as const;
 const GROUPINGS = ['vehicle', ...TRIP_GROUPINGS] as const;
 
@@ -74,6 +76,14 @@ export function Comparison({ firstShown }: { firstShown: Month }) {
             onChange={setBy}
             testID="filter.group"
           />
+          {rows && rows.length > 1 && (
+            <ProfitBars
+              title={t('figure.profit')}
+              bars={rows
+                .slice(0, ROWS_AT_A_GLANCE)
+                .map((row) => ({ label: titleOf(row), profit: row.totals.profit }))}
+            />
+          )}
           {!rows && <Progress label={t('compare.working')} done={done} />}
         </>
       }

@@ -1,8 +1,8 @@
 import { Bar } from '@/components/ui/Bar';
 import { Card } from '@/components/ui/Card';
-import { Figure, FigureGrid, Line } from '@/components/ui/Figures';
+import { Figure, Line } from '@/components/ui/Figures';
 import { Icon } from '@/components/ui/Icon';
-import { Divider, Inline, Stack } from '@/components/ui/Layout';
+import { Divider, Grid, Inline, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { profitLabel } from '@/features/trips/trip-labels';
 import { useLocale } from '@/i18n/locale';
@@ -40,7 +40,7 @@ export function ComparisonCard({ row, title, largest, showsCommission, onPress }
         testID="figure.profit"
       />
       <Bar value={totals.profit} largest={largest} />
-      <FigureGrid>
+      <Grid>
         <Figure label={t('figure.revenue')} value={format.money(totals.revenue)} testID="figure.revenue" />
         <Figure label={t('figure.expenses')} value={format.money(totals.expenses)} testID="figure.expenses" />
         <Figure label={t('figure.margin')} value={format.percent(totals.margin)} testID="figure.margin" />
@@ -64,7 +64,7 @@ export function ComparisonCard({ row, title, largest, showsCommission, onPress }
             testID="figure.commission"
           />
         )}
-      </FigureGrid>
+      </Grid>
       {totals.unmeasuredTrips > 0 && (
         <Text variant="hint">{t('month.unmeasured', { count: totals.unmeasuredTrips })}</Text>
       )}

@@ -15,7 +15,7 @@ export function HomeActions({ vehicles, vehicleId, open, toReceive }: HomeTrips)
       {vehicles.length === 0 ? (
         <RowCard
           main
-          icon="bus-outline"
+          icon="truck"
           title={t('home.firstVehicle')}
           hint={t('home.firstVehicleHint')}
           onPress={newTrip}

@@ -33,6 +33,7 @@ export function OpenTrips({ open, vehicles }: HomeTrips) {
           />
           <Button
             variant={open.length === 1 ? 'primary' : 'outlined'}
+            main={open.length === 1}
             icon="navigate"
             label={t('tripMode.resume')}
             onPress={() => navigation.navigate('TripMode', { trip: tripRef(trip) })}

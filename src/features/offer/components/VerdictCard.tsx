@@ -1,6 +1,6 @@
 import { Card } from '@/components/ui/Card';
-import { Figure, FigureGrid, HeroFigure, Line } from '@/components/ui/Figures';
-import { Divider, Stack } from '@/components/ui/Layout';
+import { Figure, HeroFigure, Line } from '@/components/ui/Figures';
+import { Divider, Grid, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { THIN_MARGIN_PERCENT, type Offer, type OfferResult } from '@/domain/offer';
 import { useLocale } from '@/i18n/locale';
@@ -27,14 +27,14 @@ export function VerdictCard({ result }: { result: OfferResult }) {
         tone={profitTone(profit)}
         testID="figure.profit"
       />
-      <FigureGrid>
+      <Grid>
         <Figure label={t('figure.margin')} value={format.percent(result.margin)} testID="figure.margin" />
         <Figure
           label={t('figure.costPerKm')}
           value={format.money(result.costPerKm)}
           testID="figure.costPerKm"
         />
-      </FigureGrid>
+      </Grid>
       <Divider />
       <Line
         total

@@ -2,6 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { dotted } from '@/i18n/format';
@@ -25,7 +26,7 @@ function describe(plan: RecoveryPlan, { t, format }: Locale): string {
   return t('recovery.salvage', { parts: parts.join('; ') + (plan.losses.length > parts.length ? '…' : '') });
 }
 
-export function RecoveryOffer() {
+export function RecoveryOffer({ onRecovered }: { onRecovered?: () => void }) {
   const locale = useLocale();
   const { t } = locale;
   const { store } = useRuntime();
@@ -36,9 +37,10 @@ export function RecoveryOffer() {
     gcTime: 0,
     staleTime: 0,
   });
-  const recovery = useMutation({ mutationFn: () => store.recover() });
+  const recovery = useMutation({ mutationFn: () => store.recover(), onSuccess: () => onRecovered?.() });
   return (
     <>
+      <EmptyState icon="medkit-outline" title={t('recovery.damagedTitle')} text={t('recovery.damagedText')} />
       {!plan.isError && (
         <Card testID="card.recovery">
           <Text>{plan.data ? describe(plan.data, locale) : t('recovery.searching')}</Text>
@@ -54,7 +56,7 @@ export function RecoveryOffer() {
       )}
       <Button
         label={t('recovery.restore')}
-        onPress={() => navigation.navigate('Backup')}
+        onPress={() => navigation.navigate('Backup', undefined, { pop: true })}
         testID="action.backup"
       />
     </>

@@ -46,8 +46,15 @@ function Failure({ error, onReset }: { error: unknown; onReset: () => void }) {
     error instanceof DamagedRecordsError ? 'damaged' : error instanceof NewerRecordsError ? 'newer' : 'crash';
   return (
     <Screen title="Rendefrete" tab={!navigation.canGoBack()}>
-      <EmptyState icon="medkit-outline" title={t(`recovery.${kind}Title`)} text={t(`recovery.${kind}Text`)} />
-      {kind === 'damaged' && <RecoveryOffer />}
+      {kind === 'damaged' ? (
+        <RecoveryOffer />
+      ) : (
+        <EmptyState
+          icon="medkit-outline"
+          title={t(`recovery.${kind}Title`)}
+          text={t(`recovery.${kind}Text`)}
+        />
+      )}
       <Button label={t('common.retry')} onPress={retry} testID="action.retry" />
     </Screen>
   );

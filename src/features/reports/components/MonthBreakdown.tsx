@@ -1,6 +1,7 @@
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Figure, FigureGrid } from '@/components/ui/Figures';
+import { Figure } from '@/components/ui/Figures';
+import { Grid } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { percentOf } from '@/domain/money';
 import { isEmpty, type Totals } from '@/domain/totals';
@@ -16,7 +17,7 @@ export function MonthBreakdown({ totals }: { totals: Totals }) {
   return (
     <>
       <Card>
-        <FigureGrid>
+        <Grid>
           <Figure label={t('figure.margin')} value={format.percent(totals.margin)} testID="figure.margin" />
           <Figure
             label={t('figure.costPerKm')}
@@ -25,7 +26,7 @@ export function MonthBreakdown({ totals }: { totals: Totals }) {
           />
           <Figure label={t('tab.trips')} value={format.digits(totals.trips)} testID="figure.trips" />
           <Figure label={t('figure.km')} value={format.km(totals.km)} testID="figure.km" />
-        </FigureGrid>
+        </Grid>
         {totals.unmeasuredTrips > 0 && (
           <Text variant="hint">{t('month.unmeasured', { count: totals.unmeasuredTrips })}</Text>
         )}

@@ -1,7 +1,7 @@
 import { Card } from '@/components/ui/Card';
-import { Figure, FigureGrid, HeroFigure } from '@/components/ui/Figures';
+import { Figure, HeroFigure } from '@/components/ui/Figures';
 import { Icon } from '@/components/ui/Icon';
-import { Divider, Inline, Stack } from '@/components/ui/Layout';
+import { Divider, Grid, Inline, Stack } from '@/components/ui/Layout';
 import { PeriodSwitcher } from '@/components/ui/PeriodSwitcher';
 import { Text } from '@/components/ui/Text';
 import type { Month } from '@/domain/calendar';
@@ -47,10 +47,10 @@ export function MonthCard({ figures: { totals, change, tireSpending }, month, on
         )}
       </Stack>
       <Divider />
-      <FigureGrid>
+      <Grid>
         <Figure label={t('figure.revenue')} value={format.money(totals.revenue)} testID="figure.revenue" />
         <Figure label={t('figure.expenses')} value={format.money(totals.expenses)} testID="figure.expenses" />
-      </FigureGrid>
+      </Grid>
       {tireSpending > 0 && (
         <Text variant="hint" testID="figure.tireSpending">
           {t('month.tires', { amount: format.money(tireSpending) })}

@@ -1,7 +1,8 @@
-import { Button, ButtonRow } from '@/components/ui/Button';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DeleteButton } from '@/components/ui/Confirm';
 import { Line } from '@/components/ui/Figures';
+import { Grid } from '@/components/ui/Layout';
 import { showToast } from '@/components/ui/Toasts';
 import { undoLastAction } from '@/domain/changes/tire-changes';
 import type { Tire } from '@/domain/records';
@@ -37,7 +38,7 @@ export function TireHistory({ tire, overview }: { tire: Tire; overview: TireOver
         />
       ))}
       {steps.length > 1 && (
-        <ButtonRow>
+        <Grid>
           <Button
             variant="quiet"
             label={t('tire.correct')}
@@ -52,7 +53,7 @@ export function TireHistory({ tire, overview }: { tire: Tire; overview: TireOver
               testID="action.undoEvent"
             />
           )}
-        </ButtonRow>
+        </Grid>
       )}
     </Card>
   );

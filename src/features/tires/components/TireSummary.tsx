@@ -1,7 +1,7 @@
-import { Button, ButtonRow } from '@/components/ui/Button';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Facts, HeroFigure, Line } from '@/components/ui/Figures';
-import { Divider, Spread } from '@/components/ui/Layout';
+import { Divider, Grid, Spread } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import type { Tire, Vehicle } from '@/domain/records';
@@ -58,7 +58,7 @@ export function TireActions({ tire }: { tire: Tire }) {
       </Text>
     );
   return (
-    <ButtonRow>
+    <Grid>
       {TIRE_ACTIONS[tire.status].map((action) => (
         <Button
           key={action}
@@ -67,6 +67,6 @@ export function TireActions({ tire }: { tire: Tire }) {
           testID={`action.${action}Tire`}
         />
       ))}
-    </ButtonRow>
+    </Grid>
   );
 }

@@ -1,5 +1,6 @@
 import { Card } from '@/components/ui/Card';
-import { Figure, FigureGrid } from '@/components/ui/Figures';
+import { Figure } from '@/components/ui/Figures';
+import { Grid } from '@/components/ui/Layout';
 import { useSheet } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
 
@@ -30,7 +31,7 @@ export function ExplainedGrid({
 }) {
   const explain = useExplanation();
   return (
-    <FigureGrid>
+    <Grid>
       {names.map((name) => (
         <Figure
           key={name}
@@ -40,6 +41,6 @@ export function ExplainedGrid({
           testID={`figure.${name}`}
         />
       ))}
-    </FigureGrid>
+    </Grid>
   );
 }

@@ -12,8 +12,8 @@ import { useLocale, type Locale } from '@/i18n/locale';
 import { profitTone } from '@/theme/theme';
 
 import type { ExplainedFigures } from '../explain-figures';
-import type { TripDetail } from '../hooks/use-trip-detail';
 import { ExplainedGrid, useExplanation } from './ExplainedGrid';
+import type { TripDetail } from '../hooks/use-trip-detail';
 
 interface ProfitCardProps {
   detail: TripDetail;

@@ -1,11 +1,12 @@
-import { Button, ButtonRow } from '@/components/ui/Button';
+import { Button } from '@/components/ui/Button';
+import { Grid } from '@/components/ui/Layout';
+import { useSheet } from '@/components/ui/Overlay';
 import { useAttempt } from '@/components/ui/Toasts';
 import { tripRef, type Trip } from '@/domain/records';
 import { OpenTripNotice } from '@/features/trip-form/components/OpenTripNotice';
 import { useTripChanges } from '@/features/trips/hooks/use-trip-changes';
 import { useLocale } from '@/i18n/locale';
 import { useAppNavigation } from '@/navigation/routes';
-import { useSheet } from '@/components/ui/Overlay';
 
 export function TripActions({ trip }: { trip: Trip }) {
   const { t } = useLocale();
@@ -22,7 +23,7 @@ export function TripActions({ trip }: { trip: Trip }) {
   }
 
   return (
-    <ButtonRow>
+    <Grid>
       <Button
         icon="create-outline"
         label={t('common.edit')}
@@ -44,6 +45,6 @@ export function TripActions({ trip }: { trip: Trip }) {
           testID="action.reopenTrip"
         />
       )}
-    </ButtonRow>
+    </Grid>
   );
 }

@@ -1,4 +1,5 @@
-import { Button, ButtonRow } from '@/components/ui/Button';
+import { Button } from '@/components/ui/Button';
+import { Grid } from '@/components/ui/Layout';
 import { tripRef, type Trip } from '@/domain/records';
 import { useLocale } from '@/i18n/locale';
 import { useAppNavigation } from '@/navigation/routes';
@@ -9,7 +10,7 @@ export function TripFooter({ trip }: { trip: Trip }) {
   const isOpen = trip.status === 'open';
   const route = { trip: tripRef(trip) };
   return (
-    <ButtonRow>
+    <Grid>
       <Button
         variant={isOpen ? 'outlined' : 'primary'}
         icon="add"
@@ -25,6 +26,6 @@ export function TripFooter({ trip }: { trip: Trip }) {
           testID="action.tripMode"
         />
       )}
-    </ButtonRow>
+    </Grid>
   );
 }

@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { Grid } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { CATEGORIES, type Category } from '@/domain/records';
 import { CATEGORY_ICONS } from '@/features/expenses/category-icons';
@@ -12,29 +13,30 @@ import { SPACE, TOUCH } from '@/theme/tokens';
 export function CategoryTiles({ onChoose }: { onChoose: (category: Category) => void }) {
   const { t } = useLocale();
   return (
-    <ScrollView contentContainerStyle={styles.grid}>
-      {CATEGORIES.map((category) => (
-        <Card
-          key={category}
-          onPress={() => onChoose(category)}
-          style={styles.tile}
-          testID={`category.${category}`}
-        >
-          <Icon name={CATEGORY_ICONS[category]} size={34} />
-          <Text variant="heading" centered>
-            {t(`category.${category}`)}
-          </Text>
-        </Card>
-      ))}
+    <ScrollView contentContainerStyle={styles.fill}>
+      <Grid style={styles.fill}>
+        {CATEGORIES.map((category) => (
+          <Card
+            key={category}
+            onPress={() => onChoose(category)}
+            style={styles.tile}
+            testID={`category.${category}`}
+          >
+            <Icon name={CATEGORY_ICONS[category]} size={34} />
+            <Text variant="heading" centered>
+              {t(`category.${category}`)}
+            </Text>
+          </Card>
+        ))}
+      </Grid>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexGrow: 1, flexDirection: 'row', flexWrap: 'wrap', alignContent: 'stretch', gap: SPACE.small },
+  fill: { flexGrow: 1, overflow: 'hidden' },
   tile: {
     flexGrow: 1,
-    minWidth: '47%',
     minHeight: TOUCH.main,
     alignItems: 'center',
     gap: SPACE.tiny,

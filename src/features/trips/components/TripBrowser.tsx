@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
-import { ButtonRow, IconButton } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
+import { Grid } from '@/components/ui/Layout';
 import { Select, type Option } from '@/components/ui/Select';
 import { Input } from '@/components/ui/Well';
 import { LIMITS } from '@/domain/limits';
@@ -88,12 +89,12 @@ export function TripBrowser() {
         }
         testID="field.search"
       />
-      <ButtonRow>
+      <Grid>
         {chooser('month')}
         {chooser('status')}
         {vehicleChoice.vehicles.length > 1 && <VehicleFilter {...vehicleChoice} />}
         {options.driver.length > 0 && chooser('driver')}
-      </ButtonRow>
+      </Grid>
     </>
   );
   return <TripList filter={filter} header={header} />;

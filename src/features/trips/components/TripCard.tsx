@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { Divider, Spread, Stack } from '@/components/ui/Layout';
+import { Divider, Inline, Spread, Stack } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { tripRef, type RecordRef, type Vehicle } from '@/domain/records';
@@ -31,11 +31,13 @@ export function TripCard({ summary, vehicles, onOpen }: TripCardProps) {
     <Card onPress={() => onOpen(tripRef(trip))} style={styles.card} testID="row.trip">
       <Stack gap="tiny">
         <Text variant="strong">{routeName(trip)}</Text>
-        <Spread>
-          <Text variant="hint">{dotted(format.day(trip.startDate), plate, trip.clientName)}</Text>
+        <Inline>
+          <Stack grow>
+            <Text variant="hint">{dotted(format.day(trip.startDate), plate, trip.clientName)}</Text>
+          </Stack>
           {trip.status !== 'finished' && <StatusPill status={trip.status} />}
           {amountToReceive(trip) > 0 && <Pill tone="warning" label={t('receivables.title')} />}
-        </Spread>
+        </Inline>
       </Stack>
       <Divider />
       <Spread>

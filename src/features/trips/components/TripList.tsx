@@ -8,9 +8,9 @@ import { useVehicles } from '@/features/vehicles/hooks/use-vehicles';
 import { useLocale } from '@/i18n/locale';
 import { useAppNavigation } from '@/navigation/routes';
 
-import { useTripList } from '../hooks/use-trip-list';
 import { NoTripsYet } from './NoTripsYet';
 import { TripCard } from './TripCard';
+import { useTripList } from '../hooks/use-trip-list';
 
 interface TripListProps {
   filter: TripFilter;

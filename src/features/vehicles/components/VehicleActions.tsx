@@ -1,5 +1,6 @@
-import { Button, ButtonRow } from '@/components/ui/Button';
+import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/components/ui/Confirm';
+import { Grid } from '@/components/ui/Layout';
 import { useAttempt } from '@/components/ui/Toasts';
 import { deleteVehicle, setArchived } from '@/domain/changes/vehicle-changes';
 import type { Vehicle } from '@/domain/records';
@@ -16,7 +17,7 @@ export function VehicleActions({ vehicle: { id, archived } }: { vehicle: Vehicle
   const changeVehicle = useChangeVehicle(id);
   const attempt = useAttempt();
   return (
-    <ButtonRow>
+    <Grid>
       <Button
         icon="create-outline"
         label={t('common.edit')}
@@ -29,7 +30,7 @@ export function VehicleActions({ vehicle: { id, archived } }: { vehicle: Vehicle
         onPress={() => attempt(changeVehicle((vehicle) => setArchived(vehicle, !archived)))}
         testID="action.archive"
       />
-    </ButtonRow>
+    </Grid>
   );
 }
 

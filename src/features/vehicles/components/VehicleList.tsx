@@ -10,13 +10,13 @@ export function VehicleList({ vehicles }: { vehicles: Vehicle[] }) {
   const { t } = useLocale();
   const navigation = useAppNavigation();
   if (vehicles.length === 0)
-    return <EmptyState icon="bus-outline" title={t('vehicle.emptyTitle')} text={t('vehicle.emptyText')} />;
+    return <EmptyState icon="truck" title={t('vehicle.emptyTitle')} text={t('vehicle.emptyText')} />;
 
   const archived = vehicles.filter((vehicle) => vehicle.archived);
   const row = ({ id, plate, nickname, axles }: Vehicle) => (
     <RowCard
       key={id}
-      icon="bus-outline"
+      icon="truck"
       title={plate}
       hint={dotted(nickname, t('vehicle.axleCount', { axles }))}
       onPress={() => navigation.navigate('VehicleDetail', { vehicleId: id })}

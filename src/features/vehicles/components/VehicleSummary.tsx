@@ -1,6 +1,6 @@
 import { Card } from '@/components/ui/Card';
-import { Figure, FigureGrid, HeroFigure } from '@/components/ui/Figures';
-import { Spread } from '@/components/ui/Layout';
+import { Figure, HeroFigure } from '@/components/ui/Figures';
+import { Grid, Spread } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { dotted } from '@/i18n/format';
@@ -25,7 +25,7 @@ export function VehicleSummary({ vehicle, totals, consumption, odometer }: Vehic
         tone={profitTone(totals.profit)}
         testID="figure.profit"
       />
-      <FigureGrid>
+      <Grid>
         <Figure label={t('figure.margin')} value={format.percent(totals.margin)} testID="figure.margin" />
         <Figure
           label={t('figure.costPerKm')}
@@ -38,7 +38,7 @@ export function VehicleSummary({ vehicle, totals, consumption, odometer }: Vehic
           testID="figure.kmPerLitre"
         />
         <Figure label={t('odometer.label')} value={format.km(odometer?.km)} testID="figure.odometer" />
-      </FigureGrid>
+      </Grid>
       <Text variant="hint">
         {consumption.intervals > 0
           ? t('vehicle.consumption', {

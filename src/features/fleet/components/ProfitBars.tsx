@@ -2,21 +2,27 @@ import { Bar } from '@/components/ui/Bar';
 import { Card } from '@/components/ui/Card';
 import { Spread, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import type { Cents } from '@/domain/money';
 import { useLocale } from '@/i18n/locale';
 import { profitTone } from '@/theme/theme';
 
-import type { VehiclePage } from '../hooks/use-vehicle-page';
+interface ProfitBarsProps {
+  title: string;
+  bars: { label: string; profit: Cents }[];
+}
 
-export function ProfitByMonth({ months }: Pick<VehiclePage, 'months'>) {
-  const { t, format } = useLocale();
-  const largest = Math.max(...months.map(({ profit }) => Math.abs(profit)));
+export function ProfitBars({ title, bars }: ProfitBarsProps) {
+  const { format } = useLocale();
+  const largest = Math.max(...bars.map(({ profit }) => Math.abs(profit)));
   if (largest === 0) return null;
   return (
-    <Card title={t('vehicle.profitByMonth')}>
-      {[...months].reverse().map(({ month, profit }) => (
-        <Stack key={month} gap="tiny" testID="row.month">
+    <Card title={title}>
+      {bars.map(({ label, profit }) => (
+        <Stack key={label} gap="tiny" testID="row.profit">
           <Spread>
-            <Text variant="hint">{format.period(month)}</Text>
+            <Text variant="hint" tone="text">
+              {label}
+            </Text>
             <Text variant="label" tone={profitTone(profit)}>
               {format.money(profit)}
             </Text>
