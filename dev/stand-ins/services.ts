@@ -8,6 +8,7 @@ import type { Services } from '@/services/services';
 
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFileArea, databaseShelf, memoryShelf } from './files';
+import { standInGoogleConfig } from './google-config';
 import { browserPrinter, browserSharing } from './printing';
 import { version } from '../../package.json';
 
@@ -39,12 +40,6 @@ export const browserServices: Services = {
   printer: browserPrinter(cache),
   sharing: browserSharing(cache),
   DatePicker: BrowserDatePicker,
-  google: {
-    clientId: 'rendefrete-browser',
-    redirectUri: location.origin + SIGN_IN_RETURN_PATH,
-    authorizeUrl: `${location.origin}/google/authorize`,
-    tokenUrl: `${location.origin}/google/token`,
-    apiUrl: `${location.origin}/google`,
-  },
+  google: standInGoogleConfig(`${location.origin}/google`, location.origin + SIGN_IN_RETURN_PATH),
   openAuthSession: openExpoAuthSession,
 };

@@ -33,7 +33,7 @@ export function totalsOfTrips(trips: readonly TripSummary[], withoutTrip: Spendi
     spending,
     profit: revenue - expenses,
     margin: percentOf(revenue - expenses, revenue),
-    km: measured.km,
+    km: measured.km || undefined,
     costPerKm: ratio(totalSpending(measured.spending) + expensesWithoutTrip, measured.km),
     /** Trips that `km` and `costPerKm` leave out. */
     unmeasuredTrips: counted.length - measured.count,

@@ -10,7 +10,7 @@ export type RecoveryPlan =
   | { kind: 'intact'; manifest: Manifest }
   /** The last good copy: the newest earlier state of which every file reads. */
   | { kind: 'earlier'; manifest: Manifest }
-  /** No state is whole, so one is rebuilt from the pages that still read. */
+  /** A state rebuilt from the last good copy of each page, where no whole one holds as much. */
   | ({ kind: 'salvage'; manifest: Manifest } & Salvage);
 
 export async function planRecovery(files: JsonFiles): Promise<RecoveryPlan> {
@@ -29,13 +29,16 @@ export async function planRecovery(files: JsonFiles): Promise<RecoveryPlan> {
 
   const states = await files.list(STATES_FOLDER);
   let newest: Manifest | undefined;
-  for (const state of states) {
-    const manifest = await unlessDamaged(files.readManifest(state.name));
+  let lastWhole: Snapshot | undefined;
+  for (const [age, { name }] of states.entries()) {
+    const manifest = await unlessDamaged(files.readManifest(name));
     newest ??= manifest;
     // What a restore replaced is no earlier copy of the restored records.
-    if (manifest && manifest.set === newest?.set && (await isWhole(new Snapshot(files, manifest)))) {
-      return { kind: state === states[0] ? 'intact' : 'earlier', manifest };
-    }
+    if (!manifest || manifest.set !== newest?.set || !(await isWhole(new Snapshot(files, manifest))))
+      continue;
+    if (age <= 1) return { kind: age === 0 ? 'intact' : 'earlier', manifest };
+    lastWhole = new Snapshot(files, manifest);
+    break;
   }
 
   const manifest = newest ?? emptyManifest(Math.max(0, ...(await files.area.list(SETS_FOLDER)).map(Number)));
@@ -44,7 +47,12 @@ export async function planRecovery(files: JsonFiles): Promise<RecoveryPlan> {
   const stored = (await files.list(recordsFolder(manifest.set))).filter(
     ({ serial }) => serial <= lastCommitted,
   );
-  return { kind: 'salvage', manifest, ...(await planSalvage(broken, stored, (file) => reads(broken, file))) };
+  const salvage = await planSalvage(broken, stored);
+
+  // Going further back than one change would also throw away sound records on other pages.
+  return lastWhole && lastWhole.tally.trips + lastWhole.tally.expenses >= salvage.records
+    ? { kind: 'earlier', manifest: lastWhole.manifest }
+    : { kind: 'salvage', manifest, ...salvage };
 }
 
 /** Renames the unreadable files of a folder, which keeps them from being swept. */

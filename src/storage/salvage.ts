@@ -12,13 +12,11 @@ export interface Salvage {
   copies: StoredName[];
   /** The parts that go back to an older copy, or have none. */
   losses: (PageKey | 'tires')[];
+  /** How many trips and expenses the copies hold. */
+  records: number;
 }
 
-export async function planSalvage(
-  broken: Snapshot,
-  stored: readonly StoredName[],
-  reads: (file: string) => Promise<boolean>,
-): Promise<Salvage> {
+export async function planSalvage(broken: Snapshot, stored: readonly StoredName[]): Promise<Salvage> {
   // The indexes that still read also know of files that have vanished from the folder.
   const indexed = broken.manifest.tires ? [broken.manifest.tires] : [];
   for (const period of broken.years) {
@@ -26,15 +24,19 @@ export async function planSalvage(
     indexed.push(...(entries ?? []).map(({ file }) => file));
   }
 
-  const salvage: Salvage = { copies: [], losses: [] };
+  const salvage: Salvage = { copies: [], losses: [], records: 0 };
   const known = parseNames([...new Set([...indexed, ...stored.map(({ name }) => name)])]);
   for (const [label, versions] of groupBy(known, (file) => file.label)) {
     const part = label === 'tires' ? label : pageKeyOf(label);
     if (!part) continue;
-    let copy: StoredName | undefined;
-    for (const version of versions) if (!copy && (await reads(version.name))) copy = version;
-    if (copy) salvage.copies.push(copy);
-    if (copy !== versions[0]) salvage.losses.push(part);
+    for (const version of versions) {
+      const content = await unlessDamaged(broken.read<Partial<Ledger>>(version.name));
+      if (!content && version === versions[0]) salvage.losses.push(part);
+      if (!content) continue;
+      salvage.copies.push(version);
+      salvage.records += (content.trips?.length ?? 0) + (content.expenses?.length ?? 0);
+      break;
+    }
   }
   salvage.copies.sort((a, b) => b.serial - a.serial);
   return salvage;

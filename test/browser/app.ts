@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 
 import { test as base, expect } from '@playwright/test';
 import { extractText } from 'unpdf';
@@ -154,7 +154,7 @@ export class App {
   async sharedPdf() {
     const { name, buffer } = await this.download('action.share');
     const pages = (await extractText(new Uint8Array(buffer))).text.map((page) => page.replace(/\s+/g, ' '));
-    await base.info().attach(name, { body: buffer, contentType: 'application/pdf' });
+    await writeFile(base.info().outputPath(name), buffer);
     return { name, buffer, pages, text: pages.join(' ') };
   }
 

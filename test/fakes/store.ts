@@ -1,12 +1,11 @@
-import { createHash } from 'node:crypto';
-
 import { mergeLedgers } from '@/domain/ledger';
 import { compareText } from '@/domain/text';
 import { RecordStore } from '@/storage/record-store';
 
 import { PhoneFiles } from './phone-files';
+import { nodeCrypto } from '../../dev/stand-ins/node-services';
 
-export const sha1 = async (text) => createHash('sha1').update(text).digest('hex');
+export const sha1 = nodeCrypto.checksum;
 export const openStore = (files) => new RecordStore(files, sha1);
 
 export async function storeWith(put, photos?) {

@@ -24,7 +24,11 @@ export function List<Item>({ items, render, empty, header, ...rest }: ListProps<
     <FlashList
       {...rest}
       data={items}
-      renderItem={({ item, index }) => <View style={styles.spaced}>{render(item, index)}</View>}
+      renderItem={({ item, index }) => (
+        <View style={styles.spaced} testID="list.row">
+          {render(item, index)}
+        </View>
+      )}
       ListHeaderComponent={header ? <Stack style={styles.spaced}>{header}</Stack> : null}
       ListEmptyComponent={items && empty}
       keyboardShouldPersistTaps="handled"

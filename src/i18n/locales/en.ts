@@ -453,6 +453,7 @@ export const en: typeof pt = {
     emptyMonth: 'This month has no trips or expenses.',
     noTires: 'Add your tires on the Tires tab.',
     issued: 'Issued on {{day}}',
+    beforeWithoutTrip: '{{amount}} of expenses without a trip still come off this profit.',
     monthRule:
       'A trip counts in the month it starts, with all its expenses. Expenses without a trip count by their date. Cancelled trips are left out.',
     byCategory: 'Expenses by category',

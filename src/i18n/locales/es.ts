@@ -456,6 +456,7 @@ export const es: SomeOf<typeof pt> = {
     emptyMonth: 'Este mes no tiene viajes ni gastos.',
     noTires: 'Registre sus cubiertas en la pestaña Cubiertas.',
     issued: 'Emitido el {{day}}',
+    beforeWithoutTrip: 'De esta ganancia aún salen {{amount}} de gastos sin viaje.',
     monthRule:
       'Cada viaje cuenta en el mes de salida, con todos sus gastos. Los gastos sin viaje cuentan por su fecha. Los viajes cancelados quedan fuera.',
     byCategory: 'Gastos por categoría',

@@ -450,6 +450,7 @@ export const pt = {
     emptyMonth: 'Este mês não tem viagens nem despesas.',
     noTires: 'Cadastre seus pneus na aba Pneus.',
     issued: 'Emitido em {{day}}',
+    beforeWithoutTrip: 'Deste lucro ainda saem {{amount}} de despesas sem viagem.',
     monthRule:
       'Cada viagem conta no mês da saída, com todas as suas despesas. Despesas sem viagem contam pela data. Viagens canceladas ficam de fora.',
     byCategory: 'Despesas por categoria',

@@ -102,6 +102,11 @@ export async function monthlyReport(scope: MonthScope, context: ReportContext): 
           ...resultColumns(totals, locale),
         ]),
       tripTable(trips, showsPlates, context),
+      note(
+        totals.trips > 0 &&
+          totals.expensesWithoutTrip > 0 &&
+          t('pdf.beforeWithoutTrip', { amount: format.money(totals.expensesWithoutTrip) }),
+      ),
       categoryTable(totals.spending, locale),
       expenseTable(
         t('expense.withoutTrip'),
