@@ -2,7 +2,10 @@ import { delMany, get, keys, set } from 'idb-keyval';
 
 import type { FileArea } from '@/services/files';
 
-type Content = string | Blob;
+/** A list while it is being appended to, as joining the parts each time would take ever longer. */
+type Content = string | Blob | (string | Blob)[];
+
+const HASHED_AT_ONCE = 1024 * 1024;
 
 /** Contents by path. Folders exist only as the prefixes of paths. */
 interface Shelf {
@@ -39,10 +42,13 @@ function base64Of(blob: Blob): Promise<string> {
 }
 
 export function browserFileArea(shelf: Shelf): BrowserFileArea {
-  async function read(path: string): Promise<Content> {
+  async function read(path: string): Promise<string | Blob> {
     const content = await shelf.get(path);
     if (content === undefined) throw new Error(`No such file: ${path}`);
-    return content;
+    if (!Array.isArray(content)) return content;
+    const joined = new Blob(content);
+    await shelf.set(path, joined);
+    return joined;
   }
   const readBlob = async (path: string) => new Blob([await read(path)]);
   const pathsAt = async (path: string) =>
@@ -65,7 +71,7 @@ export function browserFileArea(shelf: Shelf): BrowserFileArea {
       );
     },
     async append(path, bytes) {
-      await shelf.set(path, new Blob([(await shelf.get(path)) ?? '', bytes]));
+      await shelf.set(path, [(await shelf.get(path)) ?? [], new Blob([bytes])].flat());
     },
     async rename(path, newName) {
       const moved = await pathsAt(path);
@@ -77,7 +83,12 @@ export function browserFileArea(shelf: Shelf): BrowserFileArea {
     list: async (folder) => [
       ...new Set((await pathsAt(folder)).map((path) => path.slice(folder.length + 1).replace(/\/.*/, ''))),
     ],
-    size: async (path) => new Blob([(await shelf.get(path)) ?? '']).size,
-    md5: async (path) => (await import('js-md5')).md5(await (await readBlob(path)).arrayBuffer()),
+    size: async (path) => new Blob([(await shelf.get(path)) ?? ''].flat()).size,
+    async md5(path) {
+      const [blob, hash] = [await readBlob(path), (await import('js-md5')).md5.create()];
+      for (let at = 0; at < blob.size; at += HASHED_AT_ONCE)
+        hash.update(await blob.slice(at, at + HASHED_AT_ONCE).arrayBuffer());
+      return hash.hex();
+    },
   };
 }

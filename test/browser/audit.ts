@@ -35,19 +35,3 @@ export function auditScreen() {
   }
   return problems;
 }
-
-/** Runs in the page. Does what a phone's large-text setting does, which a browser has no switch for. */
-export function enlargeText(scale) {
-  const rules = [...document.styleSheets]
-    .flatMap((sheet) => [...sheet.cssRules])
-    .filter((rule) => rule.selectorText?.startsWith('.r-') && rule.style.fontSize);
-  const style = document.createElement('style');
-  // Tab labels keep their size on a phone too.
-  style.textContent = rules
-    .map(
-      (rule) =>
-        `${rule.selectorText}:not([role=tab] *) { font-size: calc(${rule.style.fontSize} * ${scale}) }`,
-    )
-    .join('');
-  document.head.append(style);
-}

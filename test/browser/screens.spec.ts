@@ -1,7 +1,8 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
 import { expect, test } from './app';
-import { auditScreen, enlargeText } from './audit';
+import { auditScreen } from './audit';
+import { enlargeText, reportFontScale } from './large-text';
 import { stretchSample, tourEmpty, tourFull } from './tour';
 
 const SIZES = {
@@ -14,12 +15,12 @@ const SIZES = {
 const LOOKS = [
   { locale: 'pt-BR', size: 'small', colorScheme: 'light', axe: true },
   { locale: 'pt-BR', size: 'phone', colorScheme: 'dark', axe: true },
-  { locale: 'pt-BR', size: 'small', colorScheme: 'dark', stretched: true, textScale: 1.3 },
+  { locale: 'pt-BR', size: 'small', colorScheme: 'dark', stretched: true, textScale: 1.5 },
   { locale: 'pt-BR', size: 'tablet', colorScheme: 'light', stretched: true },
   { locale: 'en-US', size: 'small', colorScheme: 'dark', stretched: true },
-  { locale: 'en-US', size: 'phone', colorScheme: 'light', stretched: true, textScale: 1.3 },
+  { locale: 'en-US', size: 'phone', colorScheme: 'light', stretched: true, textScale: 1.5 },
   { locale: 'en-US', size: 'tablet', colorScheme: 'dark' },
-  { locale: 'es-AR', size: 'small', colorScheme: 'light', stretched: true, textScale: 1.3 },
+  { locale: 'es-AR', size: 'small', colorScheme: 'light', stretched: true, textScale: 1.5 },
   { locale: 'es-AR', size: 'phone', colorScheme: 'light' },
   { locale: 'es-AR', size: 'tablet', colorScheme: 'dark', stretched: true },
 ];
@@ -58,6 +59,7 @@ for (const look of LOOKS) {
   test.describe(name, () => {
     test.use({ locale, colorScheme, viewport: SIZES[size] });
     test.slow();
+    if (textScale) test.beforeEach(({ page }) => reportFontScale(page, textScale));
 
     test('every empty screen is whole, legible and tappable', ({ app }) =>
       tourEmpty(app, inspector(app, `${name}/empty`, look)));

@@ -1,3 +1,4 @@
+import { AfterFirstFrame } from '@/components/ui/AfterFirstFrame';
 import { RowCard } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { BalanceCard } from '@/features/trip-detail/components/BalanceCard';
@@ -52,7 +53,9 @@ export function TripDetailScreen({ route, navigation }: ScreenProps<'TripDetail'
       {trip.status !== 'cancelled' && (
         <EstimateCard estimate={insights?.estimate} days={figures.days} vehicleId={trip.vehicleId} />
       )}
-      <TripExpenses {...detail} />
+      <AfterFirstFrame>
+        <TripExpenses {...detail} />
+      </AfterFirstFrame>
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { themedStyles } from '@/theme/theme';
 import { SPACE, TOUCH, WIDTH } from '@/theme/tokens';
 import { useLayout } from '@/theme/use-layout';
 
+import { AfterFirstFrame } from './AfterFirstFrame';
 import { IconButton } from './Button';
 import { Spread, Stack } from './Layout';
 import { Text } from './Text';
@@ -69,8 +70,12 @@ export function Screen({ title, children, tab, titleAction, aside, footer, fixed
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[column, styles.scrolled, sideBySide && styles.sideBySide]}
           >
-            <Stack style={sideBySide ? styles.fill : !aside && styles.tall}>{children}</Stack>
-            {aside ? <Stack grow={sideBySide}>{aside}</Stack> : null}
+            <Stack grow={sideBySide}>{children}</Stack>
+            {aside ? (
+              <Stack grow={sideBySide}>
+                <AfterFirstFrame>{aside}</AfterFirstFrame>
+              </Stack>
+            ) : null}
           </ScrollView>
         )}
         {footer ? (
@@ -86,7 +91,6 @@ export function Screen({ title, children, tab, titleAction, aside, footer, fixed
 const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
-  tall: { flexGrow: 1 },
   column: { width: '100%', maxWidth: WIDTH.content, alignSelf: 'center', paddingHorizontal: SPACE.gutter },
   wide: { maxWidth: WIDTH.twoColumns },
   tabHeader: { minHeight: 64, alignContent: 'center', paddingVertical: SPACE.small },

@@ -1,6 +1,7 @@
 import type { RecordCounts } from '@/domain/backup-policy';
 import type { FileArea } from '@/services/files';
 import { pace, type OnProgress } from '@/storage/pace';
+import { findTrips, monthsWithTrips } from '@/storage/queries/trips';
 import type { Snapshot } from '@/storage/snapshot';
 
 import { BackupError } from '../backup-error';
@@ -29,9 +30,10 @@ export async function writeBackup(
   const encoder = new TextEncoder();
   const counts = await countRecords(records);
   const pages = await records.pageEntries();
+  const months = await monthsWithTrips(records);
   const photoNames = new Set<string>();
   const step = pace(onProgress);
-  const steps = 3 + 2 * pages.length + records.tally.photos;
+  const steps = 3 + months.length + pages.length + records.tally.photos;
   let stepsDone = 0;
   let bytes = 0;
   let missingPhotos = 0;
@@ -72,7 +74,9 @@ export async function writeBackup(
   for (const name of ['tires', 'tireEvents'] as const) {
     await writeList(name, [records], async () => (await records.tireBook())[name]);
   }
-  await writeList('trips', pages, async (key) => (await records.page(key)).trips);
+  await writeList('trips', months, async (period) =>
+    (await findTrips(records, { period })).trips.map(({ trip }) => trip),
+  );
   await writeList('expenses', pages, async (key) => {
     const { expenses } = await records.page(key);
     for (const { photoPath } of expenses) if (photoPath) photoNames.add(photoPath);
