@@ -6,7 +6,7 @@ import type { TripSummary } from './trip-figures';
 
 export const RECENT_DAYS = 180;
 // One or two tanks swing too much with load and road to estimate from.
-export const INTERVALS_TO_ESTIMATE = 3;
+const INTERVALS_TO_ESTIMATE = 3;
 
 export function recentDays(day: Day): DayRange {
   return { from: shiftDay(day, 1 - RECENT_DAYS), to: day };

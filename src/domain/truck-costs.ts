@@ -8,7 +8,7 @@ import type { Trip, TruckCost } from './records';
 import { totalsOf } from './totals';
 import { tripSpan } from './trip-figures';
 
-export const RESERVE_MONTHS = { min: 6, max: 12 };
+const MONTHS_TO_SUGGEST_RESERVE = 6;
 
 export type TimeCost = Exclude<TruckCost, { period: 'km' }>;
 
@@ -80,7 +80,7 @@ export function periodEstimate(
 /** Reais per km for tires and workshop, from up to twelve months of the vehicle's own records. */
 export function suggestedReserve({ summaries, tireSpending }: VehiclePeriod): number | undefined {
   const monthsWithTrips = summaries.filter((summary) => totalsOf([summary]).trips > 0).length;
-  if (monthsWithTrips < RESERVE_MONTHS.min) return undefined;
+  if (monthsWithTrips < MONTHS_TO_SUGGEST_RESERVE) return undefined;
   const workshop = sumOf(summaries, ({ withoutTrip }) => withoutTrip.maintenance ?? 0);
   return ratio(toReais(workshop + tireSpending), totalsOf(summaries).km, 4) || undefined;
 }

@@ -59,7 +59,7 @@ export const TOUCH = { least: 48, field: 54, main: 76 };
 export const WIDTH = { content: 600, twoColumnsFrom: 680, twoColumns: 1040 };
 export const PRESSED = { opacity: 0.6 };
 
-export const FONT = {
+const FONT = {
   regular: 'Inter_400Regular',
   semiBold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',

@@ -6,12 +6,12 @@ import { extractText } from 'unpdf';
 export { expect };
 
 /** A Friday noon in São Paulo. Every test starts here, so that none depends on the day it runs. */
-export const NOW = '2027-03-19T12:00:00-03:00';
+const NOW = '2027-03-19T12:00:00-03:00';
 
 export const TRIP = { origin: 'Rondonópolis', destination: 'Santos', freightAmount: '5.000' };
 
 /** The app as its user works it, by test id. */
-export class App {
+class App {
   constructor(readonly page) {}
 
   /** Only what is on the screen in front: covered tabs and screens stay in the page. */

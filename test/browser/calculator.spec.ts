@@ -11,7 +11,7 @@ test('acceptance 9: the minimum freight follows the table, and prefills a trip',
   await app.expectFigures({ minimumFreight: 'R$ 4.439,28', table: /SUROC.*30\/09\/2026/ });
   await app.tap('action.useInTrip');
   await app.submit({ plate: 'ABC1D23' });
-  await app.expectFields({ freightAmount: '4.439,28', plannedKm: '500' });
+  await app.expectFields({ freightAmount: '4.439,28', plannedKm: '500', startDate: '2026-09-30' });
   await app.submit({ origin: 'Sorriso', destination: 'Santos', freightAmount: '4000' });
   await expect(app.id('notice.belowMinimum')).toContainText('R$ 439,28 abaixo do mínimo');
 });

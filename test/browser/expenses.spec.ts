@@ -11,6 +11,8 @@ test('acceptance 3: 300 litres at 6,00 fill in the amount', async ({ app }) => {
   await app.tap('row.expense');
   await app.fill({ litres: '310' });
   await app.expectFields({ amount: '1.860,00', pricePerLitre: '6,00' });
+  await app.submit({ amount: '' });
+  await app.expectFigures({ fuel: 'R$ 1.860,00' });
 });
 
 test('a typed amount is never overwritten, key by key or on a later edit', async ({ app }) => {

@@ -18,6 +18,8 @@ interface FormScreenProps<Declared> {
   form: TypedForm<Declared>;
   /** Stores the values, then closes the form and leaves. If it rejects, the form stays as typed. */
   onSave: (values: Values<Declared>) => Promise<void>;
+  /** Fills in what the typed inputs imply, before they are checked. */
+  beforeSave?: () => void;
   children: ReactNode;
   saveLabel?: string;
   /** Shown over the save button, where it cannot be scrolled out of sight. */
@@ -29,6 +31,7 @@ export function FormScreen<Declared>({
   title,
   form,
   onSave,
+  beforeSave,
   children,
   saveLabel,
   notice,
@@ -59,6 +62,7 @@ export function FormScreen<Declared>({
     if (saving.current || form.isClosed()) return;
     saving.current = true;
     setFailure(undefined);
+    beforeSave?.();
     await form.submit(onSave).catch((error: unknown) => {
       setFailure(error instanceof DamagedRecordsError ? 'saveDamaged' : 'saveFailed');
     });

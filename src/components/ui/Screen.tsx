@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocale } from '@/i18n/locale';
@@ -11,6 +11,7 @@ import { useLayout } from '@/theme/use-layout';
 import { AfterFirstFrame } from './AfterFirstFrame';
 import { IconButton } from './Button';
 import { Spread, Stack } from './Layout';
+import { Scroll } from './Scroll';
 import { Text } from './Text';
 
 interface ScreenProps {
@@ -66,17 +67,14 @@ export function Screen({ title, children, tab, titleAction, aside, footer, fixed
             {children}
           </Stack>
         ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[column, styles.scrolled, sideBySide && styles.sideBySide]}
-          >
+          <Scroll contentContainerStyle={[column, styles.scrolled, sideBySide && styles.sideBySide]}>
             <Stack grow={sideBySide}>{children}</Stack>
             {aside ? (
               <Stack grow={sideBySide}>
                 <AfterFirstFrame>{aside}</AfterFirstFrame>
               </Stack>
             ) : null}
-          </ScrollView>
+          </Scroll>
         )}
         {footer ? (
           <Stack gap="small" style={[styles.column, styles.footer, !fixed && !sideBySide && styles.ruled]}>

@@ -113,7 +113,7 @@ function SystemPicker<Value extends string>({
 }
 
 const useStyles = themedStyles((colors) => ({
-  chosen: { flexGrow: 1, paddingVertical: SPACE.tiny },
+  chosen: { marginRight: 'auto', paddingVertical: SPACE.tiny },
   filter: {
     minHeight: TOUCH.least,
     paddingHorizontal: SPACE.medium,
@@ -122,6 +122,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.card,
   },
-  unseen: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
+  // Not 0, or Android's screen reader would skip it.
+  unseen: { position: 'absolute', width: '100%', height: '100%', opacity: 0.005 },
   wheelItem: { color: colors.text },
 }));

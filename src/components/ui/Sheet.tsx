@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocale } from '@/i18n/locale';
@@ -8,6 +8,7 @@ import { RADIUS, SPACE, WIDTH } from '@/theme/tokens';
 
 import { IconButton } from './Button';
 import { Inline, Stack } from './Layout';
+import { Scroll } from './Scroll';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -50,9 +51,9 @@ export function Sheet({ title, onClose, children, footer }: SheetProps) {
             testID="action.close"
           />
         </Inline>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.part}>
+        <Scroll style={styles.body} contentContainerStyle={styles.content}>
           {children}
-        </ScrollView>
+        </Scroll>
         {footer ? (
           <Stack gap="small" style={styles.footer}>
             {footer}
@@ -79,6 +80,7 @@ const useStyles = themedStyles((colors) => ({
     paddingRight: SPACE.tiny,
     paddingTop: SPACE.small,
   },
-  part: { gap: SPACE.medium, paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.tiny },
+  body: { flexGrow: 0 },
+  content: { gap: SPACE.medium, paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.tiny },
   footer: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.small },
 }));

@@ -1,5 +1,3 @@
-import { deriveFillValue } from '../fuel-fill';
-import { LIMITS } from '../limits';
 import type { Expense, Trip } from '../records';
 import type { Change, Stamp } from './change';
 
@@ -13,15 +11,6 @@ export interface ExpenseOwner {
 
 const NOT_A_FILL = { litres: undefined, pricePerLitre: undefined, derived: undefined, fullTank: undefined };
 
-function completeFill(input: ExpenseInput): Partial<Expense> {
-  const third = deriveFillValue(input);
-  const isUsable = third && third.name !== 'amount' && third.value <= LIMITS[third.name];
-  return {
-    fullTank: input.fullTank ?? true,
-    ...(isUsable && { [third.name]: third.value, derived: third.name }),
-  };
-}
-
 /** Adds an expense, or edits `before`. */
 export function saveExpense(
   input: ExpenseInput,
@@ -31,7 +20,7 @@ export function saveExpense(
 ): Change {
   const expense: Expense = {
     ...input,
-    ...(input.category === 'fuel' ? completeFill(input) : NOT_A_FILL),
+    ...(input.category !== 'fuel' && NOT_A_FILL),
     id: before?.id ?? stamp.id,
     tripId: trip?.id,
     vehicleId,

@@ -4,7 +4,7 @@ import type { FuelValue } from '@/domain/records';
 import type { ExpenseForm } from './expense-rules';
 
 /** After an edit to amount, litres or price, fills in the third. What the user typed is never overwritten. */
-export function followFill(form: ExpenseForm, edited: FuelValue): void {
+export function followFill(form: ExpenseForm, edited?: FuelValue): void {
   const { derived } = form.valuesNow();
   const outdated = derived && derived !== edited ? derived : undefined;
   const next = deriveFillValue(form.valuesNow(outdated && { [outdated]: '' }));

@@ -667,7 +667,7 @@ export const en: typeof pt = {
       damaged: 'A record file on this phone is damaged. Recover the records before backing up.',
       noBackup: 'This Google account has no Rendefrete backup.',
       newerVersion: 'This data is from a newer version of Rendefrete. Update the app. Nothing was changed.',
-      cutShort: 'The backup is cut short or incomplete. Nothing was changed.',
+      cutShort: 'The backup is cut short or damaged. Nothing was changed.',
       foreignFile:
         'This file is not a Rendefrete backup, or was saved again in another encoding than UTF-8. Nothing was changed.',
       badRecord: 'The backup has an invalid record ({{place}}). Nothing was changed.',

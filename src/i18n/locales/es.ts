@@ -676,7 +676,7 @@ export const es: SomeOf<typeof pt> = {
       noBackup: 'Esta cuenta de Google no tiene ninguna copia de Rendefrete.',
       newerVersion:
         'Estos datos son de una versión más nueva de Rendefrete. Actualice la aplicación. No se cambió nada.',
-      cutShort: 'La copia está cortada o incompleta. No se cambió nada.',
+      cutShort: 'La copia está cortada o dañada. No se cambió nada.',
       foreignFile:
         'Este archivo no es una copia de Rendefrete, o se volvió a guardar fuera de UTF-8. No se cambió nada.',
       badRecord: 'La copia tiene un registro inválido ({{place}}). No se cambió nada.',

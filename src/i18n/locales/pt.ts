@@ -667,7 +667,7 @@ export const pt = {
       noBackup: 'Esta conta Google não tem nenhum backup do Rendefrete.',
       newerVersion:
         'Estes dados são de uma versão mais nova do Rendefrete. Atualize o aplicativo. Nada foi mudado.',
-      cutShort: 'O backup está cortado ou incompleto. Nada foi mudado.',
+      cutShort: 'O backup está cortado ou danificado. Nada foi mudado.',
       foreignFile:
         'Este arquivo não é um backup do Rendefrete, ou foi salvo de novo fora de UTF-8. Nada foi mudado.',
       badRecord: 'O backup tem um registro inválido ({{place}}). Nada foi mudado.',

@@ -47,7 +47,13 @@ export function Calculator({ usualAxles }: { usualAxles: number }) {
   const mayBeReplaced = table && table === FREIGHT_TABLES.at(-1) && isStale(table, today);
 
   const startTripAtMinimum = () =>
-    result && startTrip({ freightAmount: result.total, minFreightRef: result.total, plannedKm: distanceKm });
+    result &&
+    startTrip({
+      freightAmount: result.total,
+      minFreightRef: result.total,
+      plannedKm: distanceKm,
+      startDate: date,
+    });
 
   return (
     <Screen

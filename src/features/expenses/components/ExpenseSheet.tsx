@@ -78,7 +78,7 @@ export function ExpenseSheet({
   const title = tile ? t(`category.${values.category ?? tile}`) : t(stored ? 'expense.edit' : 'expense.new');
 
   return (
-    <FormScreen sheet title={title} form={form} onSave={save}>
+    <FormScreen sheet title={title} form={form} beforeSave={() => isFuel && followFill(form)} onSave={save}>
       {target.startWithCamera && <ReceiptField receipt={receipt} />}
       {!tile && categoryField}
       <TextField

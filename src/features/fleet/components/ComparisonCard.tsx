@@ -4,6 +4,7 @@ import { Figure, Line } from '@/components/ui/Figures';
 import { Icon } from '@/components/ui/Icon';
 import { Divider, Grid, Inline, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { RatioFigures } from '@/features/reports/components/RatioFigures';
 import { profitLabel } from '@/features/trips/trip-labels';
 import { useLocale } from '@/i18n/locale';
 import type { VehicleRow } from '@/storage/queries/comparison';
@@ -40,16 +41,11 @@ export function ComparisonCard({ row, title, largest, showsCommission, onPress }
         testID="figure.profit"
       />
       <Bar value={totals.profit} largest={largest} />
+      <RatioFigures of={totals} />
       <Grid>
         <Figure label={t('figure.revenue')} value={format.money(totals.revenue)} testID="figure.revenue" />
         <Figure label={t('figure.expenses')} value={format.money(totals.expenses)} testID="figure.expenses" />
-        <Figure label={t('figure.margin')} value={format.percent(totals.margin)} testID="figure.margin" />
         <Figure label={t('figure.km')} value={format.km(totals.km)} testID="figure.km" />
-        <Figure
-          label={t('figure.costPerKm')}
-          value={format.money(totals.costPerKm)}
-          testID="figure.costPerKm"
-        />
         {'vehicle' in row && (
           <Figure
             label={t('figure.kmPerLitre')}

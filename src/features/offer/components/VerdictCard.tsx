@@ -1,8 +1,9 @@
 import { Card } from '@/components/ui/Card';
-import { Figure, HeroFigure, Line } from '@/components/ui/Figures';
-import { Divider, Grid, Stack } from '@/components/ui/Layout';
+import { HeroFigure, Line } from '@/components/ui/Figures';
+import { Divider, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { THIN_MARGIN_PERCENT, type Offer, type OfferResult } from '@/domain/offer';
+import { RatioFigures } from '@/features/reports/components/RatioFigures';
 import { useLocale } from '@/i18n/locale';
 import { profitTone } from '@/theme/theme';
 
@@ -27,14 +28,8 @@ export function VerdictCard({ result }: { result: OfferResult }) {
         tone={profitTone(profit)}
         testID="figure.profit"
       />
-      <Grid>
-        <Figure label={t('figure.margin')} value={format.percent(result.margin)} testID="figure.margin" />
-        <Figure
-          label={t('figure.costPerKm')}
-          value={format.money(result.costPerKm)}
-          testID="figure.costPerKm"
-        />
-      </Grid>
+      <RatioFigures of={result} />
+
       <Divider />
       <Line
         total

@@ -8,6 +8,8 @@ import { isEmpty, type Totals } from '@/domain/totals';
 import { SpendingBars } from '@/features/expenses/components/SpendingBars';
 import { useLocale } from '@/i18n/locale';
 
+import { RatioFigures } from './RatioFigures';
+
 export function MonthBreakdown({ totals }: { totals: Totals }) {
   const { t, format } = useLocale();
   if (isEmpty(totals))
@@ -17,13 +19,8 @@ export function MonthBreakdown({ totals }: { totals: Totals }) {
   return (
     <>
       <Card>
+        <RatioFigures of={totals} />
         <Grid>
-          <Figure label={t('figure.margin')} value={format.percent(totals.margin)} testID="figure.margin" />
-          <Figure
-            label={t('figure.costPerKm')}
-            value={format.money(totals.costPerKm)}
-            testID="figure.costPerKm"
-          />
           <Figure label={t('tab.trips')} value={format.digits(totals.trips)} testID="figure.trips" />
           <Figure label={t('figure.km')} value={format.km(totals.km)} testID="figure.km" />
         </Grid>

@@ -29,7 +29,7 @@ export function useTripOpening({ trip, prefill }: Routes['TripForm']) {
     const { vehicles } = records;
     if (trip) return { vehicles, base: (await requireTripLog(records, trip)).trip };
 
-    const startDate = currentDay();
+    const startDate = prefill?.startDate ?? currentDay();
     const vehicleId = prefill?.vehicleId ?? (await likelyVehicleId(records));
     const last = await lastTrip(records, vehicleId);
     return { vehicles, last, base: { ...carriedOver(last, startDate), ...prefill, vehicleId, startDate } };

@@ -8,10 +8,13 @@ import { CATEGORIES, type Category } from '@/domain/records';
 import { CATEGORY_ICONS } from '@/features/expenses/category-icons';
 import { useLocale } from '@/i18n/locale';
 import { SPACE, TOUCH } from '@/theme/tokens';
+import { useLayout } from '@/theme/use-layout';
 
 /** Fills the room it is given. It scrolls only when very large text leaves too little. */
 export function CategoryTiles({ onChoose }: { onChoose: (category: Category) => void }) {
   const { t } = useLocale();
+  // With large text, a smaller base size still lets two tiles share a line.
+  const { stacked } = useLayout();
   return (
     <ScrollView contentContainerStyle={styles.fill}>
       <Grid style={styles.fill}>
@@ -23,7 +26,7 @@ export function CategoryTiles({ onChoose }: { onChoose: (category: Category) => 
             testID={`category.${category}`}
           >
             <Icon name={CATEGORY_ICONS[category]} size={34} />
-            <Text variant="heading" centered>
+            <Text variant={stacked ? 'label' : 'heading'} centered>
               {t(`category.${category}`)}
             </Text>
           </Card>

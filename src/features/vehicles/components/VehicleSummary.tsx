@@ -3,6 +3,7 @@ import { Figure, HeroFigure } from '@/components/ui/Figures';
 import { Grid, Spread } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
+import { RatioFigures } from '@/features/reports/components/RatioFigures';
 import { dotted } from '@/i18n/format';
 import { useLocale } from '@/i18n/locale';
 import { profitTone } from '@/theme/theme';
@@ -25,13 +26,8 @@ export function VehicleSummary({ vehicle, totals, consumption, odometer }: Vehic
         tone={profitTone(totals.profit)}
         testID="figure.profit"
       />
+      <RatioFigures of={totals} />
       <Grid>
-        <Figure label={t('figure.margin')} value={format.percent(totals.margin)} testID="figure.margin" />
-        <Figure
-          label={t('figure.costPerKm')}
-          value={format.money(totals.costPerKm)}
-          testID="figure.costPerKm"
-        />
         <Figure
           label={t('figure.kmPerLitre')}
           value={format.kmPerLitre(consumption.kmPerLitre)}
