@@ -17,6 +17,8 @@ async function freePort(): Promise<number> {
 
 /** Starts Metro, and shows its output except its own address, where the stand-ins are missing. */
 function startMetro(port: number): Promise<void> {
+  // Metro cannot serve a part on demand from above its project root, where the app's screens lie.
+  process.env.EXPO_NO_METRO_LAZY = '1';
   const { stdout } = runExpo(
     ['start', 'dev', '--web', '--localhost', '--port', String(port)],
     ['ignore', 'pipe', 'inherit'],

@@ -13,7 +13,10 @@ export const photoName = z.string().regex(/^[A-Za-z0-9-]{1,40}\.jpg$/);
 
 export const day = z.string().date().refine(isAcceptedDay);
 export const month = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/);
-export const instant = z.string().datetime();
+export const instant = z
+  .string()
+  .datetime({ offset: true })
+  .transform((text) => new Date(text).toISOString());
 export const cents = wholeUpTo(LIMITS.cents);
 export const odometer = wholeUpTo(LIMITS.odometer);
 export const name = z.string().max(LIMITS.nameLength);

@@ -37,6 +37,7 @@ test.each([
   ['as written', () => text],
   ['with a BOM and Windows line ends', () => `\ufeff${text.replaceAll('\n', '\r\n')}`],
   ['indented', () => JSON.stringify(JSON.parse(text), null, '\t')],
+  ['with its times in another zone', () => text.replaceAll('T12:00:00.000Z', 'T09:00:00-03:00')],
   ['with its keys sorted', () => withSortedKeys(text)],
   ['with its expenses shuffled', edited((backup) => (backup.expenses = byId(backup.expenses)))],
 ])('a backup %s restores every record and photo', async (_name, content) => {

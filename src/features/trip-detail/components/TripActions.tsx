@@ -27,7 +27,7 @@ export function TripActions({ trip }: { trip: Trip }) {
       <Button
         icon="create-outline"
         label={t('common.edit')}
-        onPress={() => navigation.push('TripForm', route)}
+        onPress={() => navigation.navigate('TripForm', route)}
         testID="action.edit"
       />
       {trip.status === 'open' ? (
