@@ -5,6 +5,7 @@ import { monthFigures } from './queries/month';
 import { findTrips, openTrips, totalToReceive } from './queries/trips';
 import { KEPT_STATES } from './sweep';
 import { makeRecords } from '../../dev/sample-data/data-sets';
+import { PhoneFiles } from '../../test/fakes/phone-files';
 import { anExpense, aTrip, aVehicle } from '../../test/fakes/records';
 import { contentsOf, openStore, sha1, storeWith } from '../../test/fakes/store';
 
@@ -25,6 +26,17 @@ beforeEach(
 test('changes made at the same moment all land', async () => {
   await Promise.all([addToll(store), addToll(store), store.sweep(), addToll(store)]);
   expect((await contentsOf(openStore(files))).expenses).toHaveLength(4);
+});
+
+test('a first commit that is killed leaves an empty store, not a damaged one', async () => {
+  const clean = new PhoneFiles();
+  await addToll(openStore(clean));
+  for (let operation = 0; operation < clean.operations; operation++) {
+    const disk = new PhoneFiles();
+    disk.failAt(operation, 'tear');
+    await expect(addToll(openStore(disk))).rejects.toThrow();
+    expect((await contentsOf(openStore(disk.restarted()))).trips).toEqual([]);
+  }
 });
 
 test('what Home reads and a save writes do not grow with the years', async () => {

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, render, screen, waitFor } from '@testing-library/react-native';
 import { Paths } from 'expo-file-system';
 import { AppRegistry, BackHandler, Platform } from 'react-native';
 
@@ -20,9 +20,9 @@ const find = async (testId) => (await screen.findAllByTestId(testId, {}, PATIENT
 async function tap(testId) {
   const control = await find(testId);
   await waitFor(() => expect(control).toBeEnabled());
-  fireEvent.press(control);
+  await fireEventAsync.press(control);
 }
-const type = async (name, text) => fireEvent.changeText(await find(`field.${name}`), text);
+const type = async (name, text) => fireEventAsync.changeText(await find(`field.${name}`), text);
 const expectFigure = (name, text) =>
   waitFor(() => expect(screen.getAllByTestId(`figure.${name}`).at(-1)).toHaveTextContent(text), PATIENTLY);
 

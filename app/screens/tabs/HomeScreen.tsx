@@ -29,8 +29,10 @@ export function HomeScreen() {
           <MonthCard figures={figures} month={month} onMonth={setMonth} />
           <BackupNotice />
           {!hasTrips && <NoTripsYet />}
-          <OpenTrips {...trips} />
+          {/* A driver's one open trip comes first. A fleet's many would bury the actions. */}
+          {trips.open.length === 1 && <OpenTrips {...trips} />}
           <HomeActions {...trips} />
+          {trips.open.length > 1 && <OpenTrips {...trips} />}
         </>
       )}
     </Screen>

@@ -11,10 +11,10 @@ interface ChoiceFieldProps extends FieldProps {
 }
 
 export function ChoiceField(props: ChoiceFieldProps) {
-  const { typed, problem, testID, edit } = useField(props);
+  const { typed, attach, problem, testID, edit } = useField(props);
   const chooser = { label: props.label, options: props.options, value: typed, onChange: edit, testID };
   return (
-    <FieldFrame {...props} problem={problem}>
+    <FieldFrame {...props} problem={problem} attach={attach}>
       {props.segmented ? <Segmented {...chooser} /> : <Select {...chooser} invalid={problem !== undefined} />}
     </FieldFrame>
   );

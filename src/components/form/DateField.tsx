@@ -14,10 +14,10 @@ export function DateField(props: FieldProps) {
   const { DatePicker } = useRuntime().services;
   const { format } = useLocale();
   const showSheet = useSheet();
-  const { typed, problem, testID, edit } = useField(props);
+  const { typed, attach, problem, testID, edit } = useField(props);
   const shown = isAcceptedDay(typed) ? format.day(typed) : UNKNOWN;
   return (
-    <FieldFrame {...props} problem={problem}>
+    <FieldFrame {...props} problem={problem} attach={attach}>
       <DatePicker
         value={typed}
         onChange={edit}

@@ -6,6 +6,7 @@ import { RADIUS, SPACE } from '@/theme/tokens';
 
 import { TextField, type TextFieldProps } from './TextField';
 import { Columns, Stack } from '../ui/Layout';
+import { useReveal } from '../ui/Scroll';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -24,8 +25,9 @@ interface SuggestFieldProps extends TextFieldProps {
 export function SuggestField({ suggest, beside, onEdit, ...input }: SuggestFieldProps) {
   const styles = useStyles();
   const [suggestions, setSuggestions] = useState<Suggestion[]>([]);
+  const [frame, reveal] = useReveal();
   return (
-    <Stack gap="tiny">
+    <Stack gap="tiny" ref={frame}>
       <Columns shares={[2.7, 1]}>
         <TextField
           {...input}
@@ -38,7 +40,7 @@ export function SuggestField({ suggest, beside, onEdit, ...input }: SuggestField
         {beside}
       </Columns>
       {suggestions.length > 0 && (
-        <View style={styles.list}>
+        <View style={styles.list} onLayout={reveal}>
           {suggestions.map(({ label, pick }) => (
             <Touchable
               key={label}

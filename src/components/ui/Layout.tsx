@@ -1,4 +1,4 @@
-import { Children, isValidElement, type ReactNode } from 'react';
+import { Children, isValidElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { useColors } from '@/theme/theme';
@@ -9,6 +9,7 @@ interface BoxProps extends ViewProps {
   gap?: keyof typeof SPACE;
   /** Takes the room that its neighbours leave. */
   grow?: boolean;
+  ref?: Ref<View>;
 }
 
 export function Stack({ gap = 'medium', grow, style, ...rest }: BoxProps) {

@@ -98,7 +98,7 @@ const useStyles = themedStyles((colors) => ({
     padding: SPACE.tiny,
     paddingRight: TOUCH.least + SPACE.tiny,
   },
-  scrolled: { flexGrow: 1, gap: SPACE.medium, paddingBottom: SPACE.gutter },
+  scrolled: { gap: SPACE.medium, paddingBottom: SPACE.gutter },
   sideBySide: { flexDirection: 'row', gap: SPACE.gutter },
   ruled: { borderTopWidth: 1, borderColor: colors.border },
   footer: { paddingTop: SPACE.small, paddingBottom: SPACE.medium },

@@ -9,7 +9,8 @@ test('on iOS alone, the keyboard scrolls the input it would cover into view', ()
     .mockReturnValue({ measureLayout: (_within, answer) => answer(0, 400, 300, 52) });
   render(<Scroll />);
   const scroll = screen.UNSAFE_getByType(ScrollView);
-  Object.assign(scroll.props.innerViewRef ?? {}, { current: {} });
   for (const height of [520, 260]) fireEvent(scroll, 'layout', { nativeEvent: { layout: { height } } });
-  expect(scroll.instance.scrollTo.mock.calls).toEqual(Platform.OS === 'ios' ? [[{ y: 240 }]] : []);
+  expect(scroll.instance.scrollTo.mock.calls).toEqual(
+    Platform.OS === 'ios' ? [[{ y: 240, animated: false }]] : [],
+  );
 });

@@ -1,48 +1,64 @@
-import { useRef, type RefObject } from 'react';
+import { createContext, use, useRef } from 'react';
 import {
   Platform,
   ScrollView,
   TextInput,
   type LayoutChangeEvent,
   type ScrollViewProps,
-  type View,
+  View,
 } from 'react-native';
 
 import { TOUCH } from '@/theme/tokens';
 
-/** Keeps the focused input in view when the keyboard takes its room. Android does that by itself. */
-export function Scroll(props: ScrollViewProps) {
+type Measurable = Pick<View, 'measureLayout'> | null;
+
+const RevealContext = createContext<(view: Measurable) => void>(() => undefined);
+
+/** Gives a ref for a view, and a function that scrolls that view into sight. */
+export function useReveal() {
+  const reveal = use(RevealContext);
+  const view = useRef<View>(null);
+  return [view, () => reveal(view.current)] as const;
+}
+
+export function Scroll({ children, contentContainerStyle, ...props }: ScrollViewProps) {
   const scrollView = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const viewport = useRef({ top: 0, height: 0 });
 
-  function followKeyboard({
-    nativeEvent: {
-      layout: { height },
-    },
-  }: LayoutChangeEvent) {
-    const hasShrunk = height < viewport.current.height;
-    viewport.current.height = height;
-    if (!hasShrunk || !content.current) return;
-    TextInput.State.currentlyFocusedInput()?.measureLayout(
-      content.current,
-      (_left, top, _width, inputHeight) => {
-        // With room under the input for its message.
-        const y = Math.min(top, top + inputHeight + TOUCH.least - height);
-        if (y > viewport.current.top) scrollView.current?.scrollTo({ y });
-      },
-    );
+  function reveal(view: Measurable) {
+    if (!content.current) return;
+    view?.measureLayout(content.current, (_left, top, _width, height) => {
+      // With room under it for a message. If not all of it fits, its top wins.
+      const showsBottom = top + height + TOUCH.least - viewport.current.height;
+      scrollView.current?.scrollTo({
+        y: Math.min(top, Math.max(viewport.current.top, showsBottom)),
+        animated: false,
+      });
+    });
   }
 
-  if (Platform.OS !== 'ios') return <ScrollView {...props} keyboardShouldPersistTaps="handled" />;
+  function followKeyboard({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    const hasShrunk = layout.height < viewport.current.height;
+    viewport.current.height = layout.height;
+    // Android keeps the focused input in sight by itself.
+    if (hasShrunk && Platform.OS === 'ios') reveal(TextInput.State.currentlyFocusedInput());
+  }
+
   return (
-    <ScrollView
-      {...props}
-      keyboardShouldPersistTaps="handled"
-      ref={scrollView}
-      innerViewRef={content as RefObject<View>}
-      onLayout={followKeyboard}
-      onScroll={({ nativeEvent }) => void (viewport.current.top = nativeEvent.contentOffset.y)}
-    />
+    <RevealContext value={reveal}>
+      <ScrollView
+        {...props}
+        keyboardShouldPersistTaps="handled"
+        ref={scrollView}
+        onLayout={followKeyboard}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => void (viewport.current.top = nativeEvent.contentOffset.y)}
+      >
+        <View ref={content} style={contentContainerStyle} collapsable={false}>
+          {children}
+        </View>
+      </ScrollView>
+    </RevealContext>
   );
 }

@@ -122,7 +122,12 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.card,
   },
-  // Not 0, or Android's screen reader would skip it.
-  unseen: { position: 'absolute', width: '100%', height: '100%', opacity: 0.005 },
+  // Android's screen reader skips a view that is wholly transparent.
+  unseen: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    opacity: Platform.OS === 'android' ? 0.005 : 0,
+  },
   wheelItem: { color: colors.text },
 }));

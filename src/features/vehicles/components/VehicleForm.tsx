@@ -1,7 +1,7 @@
 import { ChoiceField } from '@/components/form/ChoiceFields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { MoreFields } from '@/components/form/MoreFields';
-import { checked, number, required, text, type Rule } from '@/components/form/rules';
+import { number, required, text, type Rule } from '@/components/form/rules';
 import { TextField } from '@/components/form/TextField';
 import { useTypedForm, type Values } from '@/components/form/use-typed-form';
 import { Card } from '@/components/ui/Card';
@@ -22,11 +22,13 @@ const axleList: Rule<number[]> = {
   show: (axles) => [...axles].sort().join(''),
 };
 
+const plate: Rule<string> = {
+  read: (typed, locale) => required(text(LIMITS.plateLength)).read(normalizePlate(typed), locale),
+  show: (value) => value,
+};
+
 const RULES = {
-  plate: checked<string>(
-    { ...required(text(LIMITS.plateLength)), show: normalizePlate },
-    (plate, { t }) => !normalizePlate(plate) && t('vehicle.badPlate'),
-  ),
+  plate,
   nickname: text(),
   axles: required(number('count')),
   singleAxles: axleList,
