@@ -127,6 +127,13 @@ describe('a damaged file', () => {
   });
 });
 
+test('a restore that cannot list the stored states stops before it touches any', async () => {
+  const disk = files.restarted();
+  disk.failAt(0, 'hiccup');
+  await expect(openStore(disk).replaceAll(async () => ({}))).rejects.toThrow('hiccup');
+  expect(disk.contents).toEqual(files.contents);
+});
+
 test('records of a newer format are left alone', async () => {
   const manifest = JSON.stringify({ format: 2 });
   await files.write(`data/states/state.99.${await sha1(manifest)}.json`, manifest);

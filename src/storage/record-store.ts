@@ -2,7 +2,7 @@ import { isRefusal, type Change, type Refusal } from '@/domain/changes/change';
 import type { FileArea } from '@/services/files';
 
 import { applyChange } from './apply-change';
-import { DamagedRecordsError } from './errors';
+import { DamagedRecordsError, unlessDamaged } from './errors';
 import { JsonFiles, type Checksum } from './json-files';
 import {
   DATA_FOLDER,
@@ -11,14 +11,14 @@ import {
   recordsFolder,
   SETS_FOLDER,
   STATES_FOLDER,
+  type Manifest,
 } from './layout';
-import type { Manifest } from './layout';
 import { Listeners } from './listeners';
 import { NextState } from './next-state';
 import { planRecovery, setAsideUnreadable, type RecoveryPlan } from './recovery';
 import { rebuild } from './salvage';
 import { Snapshot } from './snapshot';
-import { sweepRecords } from './sweep';
+import { filesOf, sweepRecords } from './sweep';
 import { TurnQueue } from './turn-queue';
 
 /** The records on disk. A change is stored whole or not at all, before its promise resolves. */
@@ -70,7 +70,7 @@ export class RecordStore {
   replaceAll<Result>(fill: (next: NextState) => Promise<Result>): Promise<Result & { revision: string }> {
     return this.withoutSweeps(async () => {
       const set = await this.writes.run(async () => {
-        const base = await this.read().catch(() => undefined);
+        const base = await unlessDamaged(this.read());
         if (base && !base.revision) await this.publishFirstState();
         return ++this.lastSerial;
       });
@@ -107,9 +107,13 @@ export class RecordStore {
         await rebuild(next, new Snapshot(this.files, manifest), plan);
         manifest = await next.finish();
       }
-      await this.publish({ ...manifest, recoveredAt: new Date().toISOString() });
-      await setAsideUnreadable(this.files, STATES_FOLDER);
-      await setAsideUnreadable(this.files, recordsFolder(manifest.set));
+      const revision = await this.publish({ ...manifest, recoveredAt: new Date().toISOString() });
+      await setAsideUnreadable(this.files, STATES_FOLDER, [revision]);
+      await setAsideUnreadable(
+        this.files,
+        recordsFolder(manifest.set),
+        (await filesOf(await this.read())).needed,
+      );
     });
   }
 

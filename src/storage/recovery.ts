@@ -56,9 +56,13 @@ export async function planRecovery(files: JsonFiles): Promise<RecoveryPlan> {
 }
 
 /** Renames the unreadable files of a folder, which keeps them from being swept. */
-export async function setAsideUnreadable(files: JsonFiles, folder: string): Promise<void> {
+export async function setAsideUnreadable(
+  files: JsonFiles,
+  folder: string,
+  live: readonly string[],
+): Promise<void> {
   for (const { name } of await files.list(folder)) {
-    if (await unlessDamaged(files.read(folder, name))) continue;
+    if (live.includes(name) || (await unlessDamaged(files.read(folder, name)))) continue;
     await files.area.rename(`${folder}/${name}`, name + SET_ASIDE_SUFFIX);
   }
 }

@@ -8,6 +8,7 @@ import { createHash } from 'node:crypto';
  * - `drop`: the power goes, and the latest write never reached the disk.
  * - `reorder`: the same for the write before the latest.
  * - `full`: the disk fills up there, and the app lives on.
+ * - `hiccup`: that one operation fails, and the app lives on.
  */
 export class PhoneFiles {
   contents = new Map();
@@ -88,7 +89,7 @@ export class PhoneFiles {
     const writeHalf = () =>
       this.contents.set(path, Buffer.concat([start, bytes.subarray(0, bytes.length >> 1)]));
     this.operate(writeHalf);
-    if (this.fault && this.operations > this.fault.operation) {
+    if (this.fault?.kind === 'full' && this.operations > this.fault.operation) {
       writeHalf();
       throw new Error('No space left on device');
     }
@@ -100,11 +101,12 @@ export class PhoneFiles {
   private operate(doHalf?) {
     const index = this.operations++;
     if (!this.fault || index < this.fault.operation || this.fault.kind === 'full') return;
+    if (this.fault.kind === 'hiccup' && index > this.fault.operation) return;
     if (index === this.fault.operation) {
       if (this.fault.kind === 'tear') doHalf?.();
       const lost = this.unflushed[['drop', 'reorder'].indexOf(this.fault.kind)];
       if (this.contents.has(lost)) this.contents.set(lost, Buffer.alloc(0));
     }
-    throw new Error('The app was killed');
+    throw new Error(`Fault: ${this.fault.kind}`);
   }
 }

@@ -11,7 +11,8 @@ import { aVehicle } from '../fakes/records';
 import { byId, contentsOf, openStore } from '../fakes/store';
 
 const POWER_CUTS = ['drop', 'reorder'];
-const FAULTS = ['kill', 'tear', 'full', ...POWER_CUTS];
+const SURVIVED = ['full', 'hiccup'];
+const FAULTS = ['kill', 'tear', ...SURVIVED, ...POWER_CUTS];
 
 /** After a power cut the newest state may be lost, but only with notice and only for a whole one. */
 async function checkAfterPowerCut(store, wholeStates) {
@@ -67,7 +68,7 @@ async function tryFault({ disk, action, states }, operation, kind) {
       states.slice(isConfirmed ? -1 : -2).some((state) => isDeepStrictEqual(state, found)),
       'a confirmed change is lost, or half of one is there',
     );
-    if (kind === 'full')
+    if (SURVIVED.includes(kind))
       assert.deepEqual(await contentsOf(running), found, 'the screen shows what is not on disk');
   }
   await checkStillWorks(reopened, store);

@@ -1,5 +1,11 @@
 import { SHARED_BACKUP_FOLDER } from '@/config/temporary-files';
-import { isBackupDue, reasonToPause, type PauseReason, type RemoteBackup } from '@/domain/backup-policy';
+import {
+  isBackupDue,
+  reasonToPause,
+  type BackupState,
+  type PauseReason,
+  type RemoteBackup,
+} from '@/domain/backup-policy';
 import { currentDay } from '@/domain/calendar';
 import { DamagedRecordsError } from '@/storage/errors';
 import type { Snapshot } from '@/storage/snapshot';
@@ -46,14 +52,27 @@ export async function pause(
 
 async function attempt(context: BackupContext, replacing?: RemoteBackup): Promise<void> {
   const { store, settings, backupState } = context;
+  const { ownMd5s, synced, failuresInARow } = backupState.get();
   let found: RemoteBackup | undefined;
   try {
     found = await context.remote.find();
-    await store.hold((records) => sync(context, records, found, replacing));
+    if (found && ![...ownMd5s, replacing?.md5].includes(found.md5))
+      return await pause(context, 'unseen', found);
+
+    const isUpToDate =
+      found && synced?.md5 === found.md5 && synced.revision === (await store.read()).revision;
+    if (!isUpToDate) {
+      const paused = await store.hold((records) =>
+        withWorkFile(context, (path) => upload(context, records, path, replacing)),
+      );
+      if (paused) return await pause(context, paused.reason, paused.remote);
+    }
+    await backupState.update({ paused: undefined, failuresInARow: 0, problem: undefined });
+    await settings.update({ lastBackupAt: new Date().toISOString(), lastBackupStatus: 'ok' });
   } catch (error) {
     if (found && error instanceof DamagedRecordsError) return pause(context, 'damaged', found);
     const problem = problemOf(error);
-    await backupState.update({ problem, failuresInARow: backupState.get().failuresInARow + 1 });
+    await backupState.update({ problem, failuresInARow: failuresInARow + 1 });
     await settings.update({
       lastBackupStatus: 'failed',
       ...(problem === 'signIn' && { driveConnected: false }),
@@ -61,49 +80,30 @@ async function attempt(context: BackupContext, replacing?: RemoteBackup): Promis
   }
 }
 
-async function sync(
-  context: BackupContext,
+/** Writes the records and sends them, or returns why that needs the user's word. */
+async function upload(
+  { services, remote, backupState, activity }: BackupContext,
   records: Snapshot,
-  found: RemoteBackup | undefined,
+  path: string,
   replacing: RemoteBackup | undefined,
-): Promise<void> {
-  const { services, settings, backupState, activity } = context;
+): Promise<BackupState['paused']> {
   const state = backupState.get();
-  const {
-    revision,
-    manifest: { recoveredAt },
-  } = records;
-  const isAgreed = (remote: RemoteBackup) => remote.md5 === replacing?.md5;
-  if (found && !isAgreed(found) && !state.ownMd5s.includes(found.md5)) return pause(context, 'unseen', found);
+  const { recoveredAt } = records.manifest;
+  const file = await writeBackup(records, services.cache, path, activity.enter('writing'));
+  const { md5, bytes, counts, missingPhotos } = file;
 
-  const isUpToDate = found && state.synced?.md5 === found.md5 && state.synced.revision === revision;
-  const isStored =
-    isUpToDate ||
-    (await withWorkFile(context, async (path) => {
-      const file = await writeBackup(records, services.cache, path, activity.enter('writing'));
-      // Asked again, since another phone may have uploaded while the file was being written.
-      const over = await context.remote.find();
-      const reason =
-        over && !isAgreed(over) && reasonToPause(over, state, { counts: file.counts, recoveredAt });
-      if (reason) return pause(context, reason, over).then(() => false);
+  // Asked again, since another phone may have uploaded while the file was being written.
+  const over = await remote.find();
+  const reason = over && over.md5 !== replacing?.md5 && reasonToPause(over, state, { counts, recoveredAt });
+  if (reason) return { reason, remote: over };
 
-      // Noted first, so that an upload whose reply is lost still counts as this phone's.
-      const confirmed = state.ownMd5s.filter((md5) => md5 === over?.md5);
-      await backupState.update({
-        ownMd5s: [...new Set([...confirmed, ...state.ownMd5s.slice(-UNCONFIRMED_UPLOADS), file.md5])],
-      });
-      await context.remote.upload(file, over, activity.enter('uploading'));
-      const { md5, bytes, missingPhotos } = file;
-      await backupState.update({
-        ownMd5s: [md5],
-        synced: { revision, md5, recoveredAt },
-        bytes,
-        missingPhotos,
-      });
-      return true;
-    }));
-  if (!isStored) return;
-
-  await backupState.update({ paused: undefined, failuresInARow: 0, problem: undefined });
-  await settings.update({ lastBackupAt: new Date().toISOString(), lastBackupStatus: 'ok' });
+  // Noted first, so that an upload whose reply is lost still counts as this phone's.
+  const confirmed = state.ownMd5s.filter((own) => own === over?.md5);
+  await backupState.update({
+    ownMd5s: [...new Set([...confirmed, ...state.ownMd5s.slice(-UNCONFIRMED_UPLOADS), md5])],
+  });
+  await remote.upload(file, over, activity.enter('uploading'));
+  const synced = { revision: records.revision, md5, recoveredAt };
+  await backupState.update({ ownMd5s: [md5], synced, bytes, missingPhotos });
+  return undefined;
 }
