@@ -56,6 +56,9 @@ export interface BackupState {
 
 export const NO_BACKUP_YET: BackupState = { ownMd5s: [], failuresInARow: 0 };
 
+/** Ends a pause and a run of failures. */
+export const NO_TROUBLE = { paused: undefined, problem: undefined, failuresInARow: 0 };
+
 export function isBackupDue(settings: Settings, today: Day): boolean {
   if (!settings.driveConnected) return false;
   if (settings.lastBackupStatus === 'failed') return true;

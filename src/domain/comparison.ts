@@ -2,7 +2,7 @@ import { monthOf, monthsFrom, type Day, type Month } from './calendar';
 import { groupBy } from './collections';
 import { compareText, foldText } from './text';
 import { totalsOfTrips, type Totals } from './totals';
-import type { TripSummary } from './trip-figures';
+import { countedTrips, type TripSummary } from './trip-figures';
 import { groupName, type TripGrouping } from './trip-filter';
 
 /** A month as `YYYY-MM`, or a year as `YYYY`. */
@@ -34,7 +34,7 @@ export function rankByProfit<Row extends GroupRow>(rows: readonly Row[]): Row[] 
 
 /** "José" and "jose" are one group, shown in its most used spelling. */
 export function compareGroups(trips: readonly TripSummary[], by: TripGrouping): GroupRow[] {
-  const counted = trips.filter(({ trip }) => trip.status !== 'cancelled');
+  const counted = countedTrips(trips);
   const spellings = [...groupBy(counted, ({ trip }) => groupName(trip, by))]
     .map(([name, members]) => ({ name, members }))
     .sort((a, b) => b.members.length - a.members.length || compareText(a.name, b.name));

@@ -17,3 +17,6 @@ export const LIMITS = {
   firstDay: '2000-01-01',
   lastDay: '2099-12-31',
 } as const;
+
+/** Two capitals, or nothing for a place typed without a state. */
+export const STATE_PATTERN = /^([A-Z]{2})?$/;

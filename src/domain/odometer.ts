@@ -1,7 +1,7 @@
 import { daysBetween, type Day } from './calendar';
 import type { Ledger, Trip } from './records';
 import { compareText } from './text';
-import { compareTrips } from './trip-figures';
+import { compareTrips, latestTrip } from './trip-figures';
 
 const MAX_KM_PER_DAY = 2000;
 // After a week the truck has likely moved, and a stale start would spoil cost per km.
@@ -52,10 +52,7 @@ export function startOdometerAfter(lastTrip: Trip | undefined, startDate: Day): 
 }
 
 export function tripBefore(trip: Trip, trips: readonly Trip[]): Trip | undefined {
-  return trips
-    .filter((other) => compareTrips(other, trip) < 0)
-    .sort(compareTrips)
-    .at(-1);
+  return latestTrip(trips.filter((other) => compareTrips(other, trip) < 0));
 }
 
 export interface EmptyRun {

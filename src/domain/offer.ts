@@ -7,7 +7,7 @@ import { recentTrips, trustedConsumption } from './recent';
 import type { Ledger, TruckCost } from './records';
 import { totalSpending } from './spending';
 import { measuredTrips } from './totals';
-import { commissionOf, compareTrips, type CommissionTerms } from './trip-figures';
+import { commissionOf, latestTrip, type CommissionTerms } from './trip-figures';
 import { costOfDays, perKmRate } from './truck-costs';
 
 export const THIN_MARGIN_PERCENT = 10;
@@ -31,10 +31,7 @@ export function offerPrefill(history: Ledger, today: Day) {
   const consumption = trustedConsumption(history, today);
   const trips = recentTrips(history, today);
   const { km, spending } = measuredTrips(trips);
-  const lastTrip = trips
-    .map(({ trip }) => trip)
-    .sort(compareTrips)
-    .at(-1);
+  const lastTrip = latestTrip(trips.map(({ trip }) => trip));
   return {
     kmPerLitre: consumption?.kmPerLitre,
     pricePerLitre: consumption?.pricePerLitre,

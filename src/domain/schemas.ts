@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-import { LIMITS } from './limits';
+import { LIMITS, STATE_PATTERN } from './limits';
 import { CATEGORIES, COMMISSION_BASES, FUEL_VALUES, TRIP_STATUSES } from './records';
 import {
   cents,
@@ -36,8 +36,7 @@ export const vehicleSchema = z.object({
   createdAt: instant,
 });
 
-// Empty for a place typed without a state.
-const state = z.string().regex(/^([A-Z]{2})?$/);
+const state = z.string().regex(STATE_PATTERN);
 
 export const tripSchema = z.object({
   id,

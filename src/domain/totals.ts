@@ -2,7 +2,7 @@ import { sumDecimals, sumOf } from './collections';
 import type { LedgerSummary } from './ledger';
 import { percentOf, ratio } from './money';
 import { mergeSpending, totalSpending, type Spending } from './spending';
-import { tripDistance, type TripSummary } from './trip-figures';
+import { countedTrips, tripDistance, type TripSummary } from './trip-figures';
 
 export type Totals = ReturnType<typeof totalsOfTrips>;
 
@@ -18,7 +18,7 @@ export function measuredTrips(trips: readonly TripSummary[]) {
 
 /** The figures of any group of trips. Home, Reports, comparisons and PDFs all come here. */
 export function totalsOfTrips(trips: readonly TripSummary[], withoutTrip: Spending = {}) {
-  const counted = trips.filter(({ trip }) => trip.status !== 'cancelled');
+  const counted = countedTrips(trips);
   const measured = measuredTrips(counted);
   const spending = mergeSpending([withoutTrip, ...counted.map((summary) => summary.spending)]);
   const revenue = sumOf(counted, ({ trip }) => trip.freightAmount);

@@ -31,6 +31,11 @@ export function summarizeTrip({ trip, expenses }: TripLog): TripSummary {
   return { trip, spending: commission ? { ...spending, commission } : spending };
 }
 
+/** A cancelled trip is in no total, ranking or report. */
+export function countedTrips(trips: readonly TripSummary[]): TripSummary[] {
+  return trips.filter(({ trip }) => trip.status !== 'cancelled');
+}
+
 export function tripProfit({ trip, spending }: TripSummary): Cents {
   return trip.freightAmount - totalSpending(spending);
 }
@@ -99,4 +104,8 @@ export function compareTrips(a: Trip, b: Trip): number {
     compareText(a.createdAt, b.createdAt) ||
     compareText(a.id, b.id)
   );
+}
+
+export function latestTrip(trips: readonly Trip[]): Trip | undefined {
+  return [...trips].sort(compareTrips).at(-1);
 }

@@ -1,6 +1,7 @@
 import { SHARED_BACKUP_FOLDER } from '@/config/temporary-files';
 import {
   isBackupDue,
+  NO_TROUBLE,
   reasonToPause,
   type BackupState,
   type PauseReason,
@@ -46,7 +47,7 @@ export async function pause(
   reason: PauseReason,
   remote: RemoteBackup,
 ): Promise<void> {
-  await backupState.update({ paused: { reason, remote }, failuresInARow: 0, problem: undefined });
+  await backupState.update({ ...NO_TROUBLE, paused: { reason, remote } });
   await settings.update({ lastBackupStatus: 'none' });
 }
 
@@ -67,7 +68,7 @@ async function attempt(context: BackupContext, replacing?: RemoteBackup): Promis
       );
       if (paused) return await pause(context, paused.reason, paused.remote);
     }
-    await backupState.update({ paused: undefined, failuresInARow: 0, problem: undefined });
+    await backupState.update(NO_TROUBLE);
     await settings.update({ lastBackupAt: new Date().toISOString(), lastBackupStatus: 'ok' });
   } catch (error) {
     if (found && error instanceof DamagedRecordsError) return pause(context, 'damaged', found);

@@ -1,3 +1,5 @@
+import { NO_TROUBLE } from '@/domain/backup-policy';
+
 import { pause } from './back-up';
 import type { BackupContext } from './backup-context';
 
@@ -6,7 +8,7 @@ export function connect(context: BackupContext): Promise<void> {
   const { account, remote, settings, backupState } = context;
   return context.activity.run(async () => {
     if (!(await account.signIn())) return;
-    await backupState.update({ problem: undefined, failuresInARow: 0, paused: undefined });
+    await backupState.update(NO_TROUBLE);
     await settings.update({ driveConnected: true });
     const found = await remote.find();
     if (found && !backupState.get().ownMd5s.includes(found.md5)) await pause(context, 'unseen', found);
@@ -19,6 +21,6 @@ export function disconnect({ account, settings, backupState, activity }: BackupC
   return activity.run(async () => {
     await account.forget();
     await settings.update({ driveConnected: false });
-    await backupState.update({ problem: undefined, failuresInARow: 0, paused: undefined });
+    await backupState.update(NO_TROUBLE);
   });
 }

@@ -1,14 +1,18 @@
+import { NO_TROUBLE } from '@/domain/backup-policy';
 import type { PickedFile } from '@/services/sharing';
 
 import { withWorkFile, type BackupContext } from './backup-context';
 import { BackupError } from './backup-error';
-import { checkSize, restoreBackup, type Restored } from './file/restore-backup';
+import { checkSize } from './file/format';
+import { restoreBackup, type Restored } from './file/restore-backup';
 
-function restoreAfter(context: BackupContext, fetchTo: (path: string) => Promise<void>): Promise<Restored> {
+function restoreAfter(
+  context: BackupContext,
+  fetchTo: (path: string) => Promise<{ md5: string; bytes: number }>,
+): Promise<Restored> {
   const { store, services, backupState, activity } = context;
   return withWorkFile(context, async (path) => {
-    await fetchTo(path);
-    const [md5, bytes] = [await services.cache.md5(path), await services.cache.size(path)];
+    const { md5, bytes } = await fetchTo(path);
     const { ownMd5s } = backupState.get();
 
     // Forgotten first: if the app dies after the switch, older records must not overwrite Drive unasked.
@@ -37,10 +41,12 @@ export function restoreFromDrive(context: BackupContext): Promise<Restored> {
     const found = await remote.find();
     if (!found) throw new BackupError('noBackup');
     checkSize(found.bytes);
-    const restored = await restoreAfter(context, (path) =>
-      remote.download(found, path, activity.enter('downloading')),
-    );
-    await backupState.update({ failuresInARow: 0, problem: undefined });
+    const restored = await restoreAfter(context, async (path) => {
+      // The download is checked against this MD5, so the file needs no second hashing.
+      await remote.download(found, path, activity.enter('downloading'));
+      return found;
+    });
+    await backupState.update(NO_TROUBLE);
     await settings.update({ lastBackupAt: found.savedAt, lastBackupStatus: 'ok' });
     return restored;
   });
@@ -49,6 +55,10 @@ export function restoreFromDrive(context: BackupContext): Promise<Restored> {
 export function restoreFromFile(context: BackupContext, file: PickedFile): Promise<Restored> {
   return context.activity.run(async () => {
     checkSize(file.size);
-    return restoreAfter(context, file.copyTo);
+    return restoreAfter(context, async (path) => {
+      const { cache } = context.services;
+      await file.copyTo(path);
+      return { md5: await cache.md5(path), bytes: await cache.size(path) };
+    });
   });
 }

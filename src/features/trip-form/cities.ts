@@ -26,6 +26,7 @@ export function suggestCities(typed: string): City[] {
 
 /** The state of the one Brazilian city with this name, if there is just one. */
 export function stateOfCity(typed: string): string | undefined {
-  const [only, ...namesakes] = suggestCities(typed).filter(({ folded }) => folded === foldText(typed));
+  const text = foldText(typed);
+  const [only, ...namesakes] = allCities().filter(({ folded }) => folded === text);
   return namesakes.length === 0 ? only?.state : undefined;
 }

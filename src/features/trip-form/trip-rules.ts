@@ -2,12 +2,13 @@ import { checked, day, flag, money, number, option, required, text } from '@/com
 import type { TypedForm, Values } from '@/components/form/use-typed-form';
 import type { Day } from '@/domain/calendar';
 import type { TripInput } from '@/domain/changes/trip-changes';
+import { STATE_PATTERN } from '@/domain/limits';
 import { startOdometerAfter } from '@/domain/odometer';
 import type { CommissionBase, Trip } from '@/domain/records';
 
 const state = checked<string>(
   { read: (typed) => ({ value: typed.trim().toUpperCase() }), show: (value) => value },
-  (value, { t }) => !/^([A-Z]{2})?$/.test(value) && t('trip.badState'),
+  (value, { t }) => !STATE_PATTERN.test(value) && t('trip.badState'),
 );
 
 export const COMMISSION_RULES = {

@@ -16,5 +16,5 @@ export async function tireOverview(records: Snapshot) {
     const fromTrips = await latestOdometer(records, id);
     odometers.set(id, latestReading([...(fromTireWork.get(id) ?? []), ...(fromTrips ? [fromTrips] : [])]));
   }
-  return { book, odometers, vehicles: records.vehicles, figures: tireFigures(book, odometers) };
+  return { book, vehicles: records.vehicles, figures: tireFigures(book, odometers) };
 }

@@ -4,7 +4,7 @@ import type { OnProgress } from '@/storage/pace';
 import type { RecordStore } from '@/storage/record-store';
 
 import { BackupError } from '../backup-error';
-import { BACKUP_APP, MAX_BACKUP_BYTES, RECORD_LISTS, SCHEMA_VERSION } from './format';
+import { BACKUP_APP, RECORD_LISTS, SCHEMA_VERSION } from './format';
 import { readEntries, type Entry } from './read-entries';
 import { StagedBackup } from './staged-backup';
 
@@ -12,10 +12,6 @@ export interface Restored {
   counts: RecordCounts;
   missingPhotos: number;
   revision: string;
-}
-
-export function checkSize(bytes: number): void {
-  if (bytes > MAX_BACKUP_BYTES) throw new BackupError('tooLarge');
 }
 
 /** Replaces all records with a backup file's, in one commit. A refused file changes nothing. */

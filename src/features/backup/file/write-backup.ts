@@ -4,9 +4,8 @@ import { pace, type OnProgress } from '@/storage/pace';
 import { findTrips, monthsWithTrips } from '@/storage/queries/trips';
 import type { Snapshot } from '@/storage/snapshot';
 
-import { BackupError } from '../backup-error';
 import type { LocalBackup } from '../backup-store';
-import { BACKUP_APP, MAX_BACKUP_BYTES, SCHEMA_VERSION, type RecordList } from './format';
+import { BACKUP_APP, checkSize, SCHEMA_VERSION, type RecordList } from './format';
 
 async function countRecords(records: Snapshot): Promise<RecordCounts> {
   const { tires, tireEvents } = await records.tireBook();
@@ -42,7 +41,7 @@ export async function writeBackup(
     const encoded = encoder.encode(text);
     bytes += encoded.length;
     // A file that restore would refuse must never pass for a backup.
-    if (bytes > MAX_BACKUP_BYTES) throw new BackupError('tooLarge');
+    checkSize(bytes);
     await cache.append(path, encoded);
   }
 

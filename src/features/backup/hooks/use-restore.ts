@@ -7,9 +7,10 @@ import type { BackupContext } from '../backup-context';
 import { BackupError } from '../backup-error';
 import { countsLabel } from '../backup-labels';
 import { useTypedConfirmation } from '../components/TypedConfirmation';
-import { checkSize, type Restored } from '../file/restore-backup';
+import { type Restored } from '../file/restore-backup';
 import { restoreFromDrive, restoreFromFile } from '../restore';
 import type { BackupWork } from './use-backup-work';
+import { checkSize } from '../file/format';
 
 export function useRestore({ run }: BackupWork) {
   const locale = useLocale();

@@ -1,6 +1,6 @@
 import { expensesWithoutTrip } from '@/domain/ledger';
 import { isEmpty, totalsOf, totalsOfTrips, type Totals } from '@/domain/totals';
-import { compareTrips, tripFigures, type TripSummary } from '@/domain/trip-figures';
+import { compareTrips, countedTrips, tripFigures, type TripSummary } from '@/domain/trip-figures';
 import { routeName } from '@/domain/trip-filter';
 import { tripDates } from '@/features/trips/trip-labels';
 import { vehicleName } from '@/features/vehicles/vehicle-labels';
@@ -37,8 +37,7 @@ function tripTable(
   { records, locale, today }: ReportContext,
 ): Content {
   const { t, format } = locale;
-  const rows = trips
-    .filter(({ trip }) => trip.status !== 'cancelled')
+  const rows = countedTrips(trips)
     .sort((a, b) => compareTrips(a.trip, b.trip))
     .map((summary) => ({ trip: summary.trip, ...tripFigures(summary, today) }));
   return [
