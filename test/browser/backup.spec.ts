@@ -113,3 +113,17 @@ test('deleting all data says so when Drive fails, and otherwise wipes both', asy
   await app.tap('action.restore');
   await expect(app.id('notice.failure')).toContainText('não tem nenhum backup');
 });
+
+test("a new phone replaces Drive's backup only after the typed word", async ({ app, otherPhone }) => {
+  await app.beginTrip();
+  await backUp(app);
+  await otherPhone.open();
+  await otherPhone.connectDrive();
+  await otherPhone.tap('action.replaceBackup');
+  await expect(otherPhone.id('action.confirm')).toBeDisabled();
+  await otherPhone.confirmByTyping('substituir');
+  await otherPhone.expectFigures({ backupStatus: 'Feito' });
+
+  await app.tap('action.backUpNow');
+  await expect(app.id('card.paused')).toContainText('nenhuma viagem');
+});

@@ -14,6 +14,8 @@ test('acceptance 9: the minimum freight follows the table, and prefills a trip',
   await app.expectFields({ freightAmount: '4.439,28', plannedKm: '500', startDate: '2026-09-30' });
   await app.submit({ origin: 'Sorriso', destination: 'Santos', freightAmount: '4000' });
   await expect(app.id('notice.belowMinimum')).toContainText('R$ 439,28 abaixo do mínimo');
+  await app.tap('action.freightPdf');
+  expect((await app.sharedPdf()).text).toContain('Frete mínimo R$ 4.439,28');
 });
 
 test('a combination without a row offers the axle count that applies', async ({ app }) => {

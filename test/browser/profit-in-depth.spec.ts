@@ -169,3 +169,27 @@ test('an owner compares vehicles and drivers, and opens their trips', async ({ a
   await app.openVehicle('ABC1D23');
   await expect(app.id('row.profit')).toHaveCount(12);
 });
+
+test("a trip's km/l takes in its partial fill", async ({ app }) => {
+  await app.addTrip();
+  await app.addExpense('fuel', '2450', { litres: '350', odometer: '201200' });
+  await app.addExpense('fuel', '2800', { litres: '400', odometer: '200000' });
+  await app.addExpense('fuel', '1050', { litres: '150', odometer: '200600', fullTank: false });
+  await app.expectFigures({ kmPerLitre: '2,40 km/l' });
+});
+
+test('six months of trips suggest a reserve, which becomes a truck cost', async ({ app }) => {
+  for (const month of [5, 6, 7, 8, 9, 10]) {
+    await app.addTrip({
+      startDate: `2026-${String(month).padStart(2, '0')}-10`,
+      plannedKm: '1000',
+      finished: true,
+    });
+  }
+  await app.openVehicle();
+  await app.addExpense('maintenance', '2700');
+  await expect(app.id('notice.reserve')).toContainText('R$ 0,45 por km');
+  await app.tap('action.useReserve');
+  await app.submit();
+  await expect(app.id('row.cost')).toContainText('Pneus e oficinaR$ 0,45');
+});
