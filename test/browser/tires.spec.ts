@@ -52,3 +52,18 @@ test('a tire is mounted, swapped, removed, corrected and discarded', async ({ ap
   await app.tap('tab.reports', 'action.compare');
   await expect(app.id('row.comparison')).toContainText('−R$ 4.200,00Pneus montados: R$ 0,1000 por km');
 });
+
+test('a removal cannot be undone once its axle is gone', async ({ app }) => {
+  await app.beginTrip();
+  await addTire(app, { fireNumber: '101', vehicleId: 'ABC1D23', position: '5RI', installOdometer: '1000' });
+  await app.tap('row.tire', 'action.removeTire');
+  await app.submit({ odometer: '2000' });
+  await app.goTo('more');
+  await app.tap('action.vehicles', 'row.vehicle', 'action.edit');
+  await app.submit({ axles: '3' });
+
+  await app.goTo('tires');
+  await app.tap('row.tire', 'action.undoEvent', 'action.confirm');
+  await expect(app.id('toast')).toContainText('posição que o veículo não tem mais');
+  await app.expectFigures({ status: 'No estoque' });
+});

@@ -4,22 +4,21 @@ import { Screen } from '@/components/ui/Screen';
 import { deleteTire } from '@/domain/changes/tire-changes';
 import { TireHistory } from '@/features/tires/components/TireHistory';
 import { TireActions, TireSummary } from '@/features/tires/components/TireSummary';
+import { useChangeTires } from '@/features/tires/hooks/use-change-tires';
 import { useTireOverview } from '@/features/tires/hooks/use-tire-overview';
 import { useLocale } from '@/i18n/locale';
 import type { ScreenProps } from '@/navigation/routes';
-import { useRuntime } from '@/providers/runtime';
 
 export function TireDetailScreen({ route, navigation }: ScreenProps<'TireDetail'>) {
   const { t } = useLocale();
-  const { store } = useRuntime();
+  const changeTires = useChangeTires();
   const { tireId } = route.params;
   const overview = useTireOverview();
   const figures = overview?.figures.find(({ tire }) => tire.id === tireId);
   if (!overview || !figures) return <Screen title={t('tab.tires')} />;
 
   const { tire } = figures;
-  const remove = () =>
-    store.commit(async (records) => deleteTire(await records.tireBook(), tire)).then(navigation.goBack);
+  const remove = () => changeTires((book) => deleteTire(book, tire)).then(navigation.goBack);
   const aside = (
     <>
       <TireHistory tire={tire} overview={overview} />

@@ -2,7 +2,7 @@ import { putById, removeById } from '../collections';
 import type { Records, Tire, TruckCost, Vehicle } from '../records';
 import { normalizePlate } from '../text';
 import type { Change, Refusal, Stamp } from './change';
-import { positionsOf } from '../tires/positions';
+import { strandedTire } from '../tires/positions';
 
 export type VehicleInput = Pick<Vehicle, 'plate' | 'nickname' | 'axles' | 'singleAxles'>;
 export type VehicleRefusal =
@@ -18,10 +18,7 @@ export function saveVehicle(
   const twin = vehicles.find((other) => other.plate === plate && other.id !== stamp.id);
   if (twin) return { refused: 'plateTaken', vehicle: twin };
 
-  const positions = positionsOf(input);
-  const stranded = tires.find(
-    (tire) => tire.vehicleId === stamp.id && !positions.includes(tire.position ?? ''),
-  );
+  const stranded = strandedTire(tires, { ...input, id: stamp.id });
   if (stranded) return { refused: 'positionInUse', tire: stranded };
 
   const before = vehicles.find(({ id }) => id === stamp.id);

@@ -28,7 +28,7 @@ export type OdometerName = 'odometer' | 'fromOdometer';
 
 export type TireRefusal =
   | Refusal<'tireDiscarded' | 'notAvailable' | 'samePosition' | 'swapHasMovedOn'>
-  | (Refusal<'positionTaken'> & { tire: Tire })
+  | (Refusal<'positionTaken' | 'positionGone'> & { tire: Tire })
   | (Refusal<'dateBeforeLastEvent'> & { day: Day })
   | (Refusal<'odometerBelowInstall'> & { name: OdometerName; minimum: number });
 

@@ -27,3 +27,12 @@ export function tireAt(tires: readonly Tire[], vehicleId?: string, position?: st
     (tire) => tire.status === 'in_use' && tire.vehicleId === vehicleId && tire.position === position,
   );
 }
+
+/** A tire on the vehicle in a position that the vehicle does not have. */
+export function strandedTire(
+  tires: readonly Tire[],
+  vehicle: Pick<Vehicle, 'id' | 'axles' | 'singleAxles'>,
+): Tire | undefined {
+  const positions = positionsOf(vehicle);
+  return tires.find((tire) => tire.vehicleId === vehicle.id && !positions.includes(tire.position ?? ''));
+}

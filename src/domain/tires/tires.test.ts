@@ -1,5 +1,5 @@
 import { Dice } from '../../../dev/sample-data/dice';
-import { aTire, cents, newId } from '../../../test/fakes/records';
+import { aTire, aVehicle, cents, newId } from '../../../test/fakes/records';
 import { actOnTire, correctLastAction, saveTire, undoLastAction } from '../changes/tire-changes';
 import { putById, removeById } from '../collections';
 import { tireFigures, tireSpending } from './figures';
@@ -7,7 +7,7 @@ import { historyOf } from './history';
 import { positionsOf } from './positions';
 
 let book;
-beforeEach(() => (book = { tires: [], tireEvents: [] }));
+beforeEach(() => (book = { tires: [], tireEvents: [], vehicles: ['a', 'b'].map((id) => aVehicle({ id })) }));
 
 function apply(change) {
   for (const list of ['tires', 'tireEvents'])
@@ -105,6 +105,21 @@ test('a mistyped last event can be corrected, even once another tire has taken t
   expect(apply(undoLastAction(book, 't'))).toBe('positionTaken');
   act('t', 'remove', { odometer: 91_000 }, correctLastAction);
   expect(tire('t').totalKm).toBe(90_000);
+});
+
+test('neither undoing nor correcting puts a tire on an axle that its vehicle has lost', () => {
+  mount('t', '5LO');
+  mount('u', '1L');
+  act('t', 'move', { position: '2LO', odometer: 2000 });
+  book.vehicles = [aVehicle({ id: 'a', axles: 3 })];
+
+  expect(apply(undoLastAction(book, 't'))).toBe('positionGone');
+  expect(act('t', 'move', { position: '1L', odometer: 2000, swap: true }, correctLastAction)).toBe(
+    'positionGone',
+  );
+  expect(book.tires.map(({ position }) => position)).toEqual(['2LO', '1L']);
+  act('t', 'move', { position: '3LO', odometer: 2000 }, correctLastAction);
+  expect(tire('t').position).toBe('3LO');
 });
 
 test('a purchase belongs to the first vehicle, a retread to the last, and an unmounted tire to stock', () => {

@@ -542,6 +542,7 @@ export const en: typeof pt = {
       notAvailable: 'That cannot be done with the tire where it is.',
       samePosition: 'The tire is already in that position.',
       positionTaken: 'Tire {{tire}} is in that position. Remove it first.',
+      positionGone: 'Tire {{tire}} would go to a position that the vehicle no longer has.',
       swapHasMovedOn: 'The other tire of that swap has a later event. Delete that one first.',
       dateBeforeLastEvent: 'It cannot be before the last event, on {{day}}.',
       odometerBelowInstall: 'It cannot be below the install’s, {{km}}.',

@@ -545,6 +545,7 @@ export const es: SomeOf<typeof pt> = {
       notAvailable: 'No se puede hacer eso con la cubierta donde está.',
       samePosition: 'La cubierta ya está en esa posición.',
       positionTaken: 'La cubierta {{tire}} está en esa posición. Retírela antes.',
+      positionGone: 'La cubierta {{tire}} iría a una posición que el vehículo ya no tiene.',
       swapHasMovedOn: 'La otra cubierta de ese cambio ya tiene un registro más nuevo. Bórrelo antes.',
       dateBeforeLastEvent: 'No puede ser antes del último registro, del {{day}}.',
       odometerBelowInstall: 'No puede ser menor que el del montaje, {{km}}.',

@@ -539,6 +539,7 @@ export const pt = {
       notAvailable: 'Não dá para fazer isso com o pneu onde ele está.',
       samePosition: 'O pneu já está nessa posição.',
       positionTaken: 'O pneu {{tire}} está nessa posição. Retire-o antes.',
+      positionGone: 'O pneu {{tire}} iria para uma posição que o veículo não tem mais.',
       swapHasMovedOn: 'O outro pneu dessa troca já tem um registro mais novo. Apague esse antes.',
       dateBeforeLastEvent: 'Não pode ser antes do último registro, de {{day}}.',
       odometerBelowInstall: 'Não pode ser menor que o da montagem, {{km}}.',

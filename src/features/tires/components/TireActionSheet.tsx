@@ -16,6 +16,7 @@ import { useAppNavigation } from '@/navigation/routes';
 import { useRuntime } from '@/providers/runtime';
 
 import type { TireActionOpening } from '../hooks/use-action-opening';
+import { useChangeTires } from '../hooks/use-change-tires';
 import { refusalText } from '../tire-labels';
 import { PositionField } from './PositionField';
 
@@ -31,13 +32,14 @@ const RULES = {
 
 function fieldOf(refusal: TireRefusal): keyof typeof RULES {
   if (refusal.refused === 'odometerBelowInstall') return refusal.name;
-  return refusal.refused === 'positionTaken' || refusal.refused === 'samePosition' ? 'position' : 'date';
+  return ['positionTaken', 'positionGone', 'samePosition'].includes(refusal.refused) ? 'position' : 'date';
 }
 
 export function TireActionSheet({ tire, tires, vehicles, initial, isCorrection }: TireActionOpening) {
   const locale = useLocale();
   const { t } = locale;
-  const { store, services } = useRuntime();
+  const { services } = useRuntime();
+  const changeTires = useChangeTires();
   const navigation = useAppNavigation();
   const confirm = useConfirm();
   const form = useTypedForm(RULES, initial);
@@ -53,8 +55,8 @@ export function TireActionSheet({ tire, tires, vehicles, initial, isCorrection }
 
   async function save(typed: Values<typeof RULES>, swap = false) {
     const apply = isCorrection ? correctLastAction : actOnTire;
-    const refusal = await store.commit(async (records) =>
-      apply(await records.tireBook(), tire.id, { ...typed, type, swap }, services.crypto.newId),
+    const refusal = await changeTires((book) =>
+      apply(book, tire.id, { ...typed, type, swap }, services.crypto.newId),
     );
     if (refusal?.refused === 'positionTaken' && type === 'move' && !swap) {
       const choice = { label: t('tire.swap'), variant: 'primary' as const, run: () => save(typed, true) };

@@ -17,6 +17,7 @@ import { useRuntime } from '@/providers/runtime';
 import { useToday } from '@/providers/today';
 import { useStamp } from '@/providers/use-stamp';
 
+import { useChangeTires } from '../hooks/use-change-tires';
 import { refusalText } from '../tire-labels';
 import { PositionField } from './PositionField';
 
@@ -43,7 +44,8 @@ interface TireFormProps {
 export function TireForm({ tireId, tires, vehicles }: TireFormProps) {
   const locale = useLocale();
   const { t } = locale;
-  const { store, services } = useRuntime();
+  const { services } = useRuntime();
+  const changeTires = useChangeTires();
   const navigation = useAppNavigation();
   const stamp = useStamp(tireId);
   const today = useToday();
@@ -59,9 +61,7 @@ export function TireForm({ tireId, tires, vehicles }: TireFormProps) {
 
   async function save({ brand = '', size = '', ...rest }: Values<typeof RULES>) {
     const input = { ...rest, id: stamp().id, brand, size };
-    const refusal = await store.commit(async (records) =>
-      saveTire(await records.tireBook(), input, services.crypto.newId),
-    );
+    const refusal = await changeTires((book) => saveTire(book, input, services.crypto.newId));
     if (refusal?.refused === 'fireNumberTaken') return form.refuse('fireNumber', t('tire.fireNumberTaken'));
     if (refusal) return form.refuse('position', refusalText(refusal, locale));
     form.close();

@@ -10,20 +10,20 @@ import { tireSteps } from '@/domain/tires/figures';
 import { dotted } from '@/i18n/format';
 import { useLocale } from '@/i18n/locale';
 import { useAppNavigation } from '@/navigation/routes';
-import { useRuntime } from '@/providers/runtime';
 import type { TireOverview } from '@/storage/queries/tires';
 
+import { useChangeTires } from '../hooks/use-change-tires';
 import { refusalText, stepDetails } from '../tire-labels';
 
 export function TireHistory({ tire, overview }: { tire: Tire; overview: TireOverview }) {
   const locale = useLocale();
   const { t, format } = locale;
-  const { store } = useRuntime();
+  const changeTires = useChangeTires();
   const navigation = useAppNavigation();
   const steps = tireSteps({ ...overview.book, tires: [tire] }).reverse();
 
   async function undo() {
-    const refusal = await store.commit(async (records) => undoLastAction(await records.tireBook(), tire.id));
+    const refusal = await changeTires((book) => undoLastAction(book, tire.id));
     if (refusal) showToast({ kind: 'error', text: refusalText(refusal, locale) });
   }
 
